@@ -1,0 +1,9 @@
+import type { Career } from "../types/career";
+import type { Day } from "../types/fields";
+import { shift } from "../utils/days";
+
+export const retirementDate = ({ profile, rules }: Career): Day | null =>
+  profile.birthDate && shift(profile.birthDate, 12 * rules.retirementAge);
+
+export const hasRetired = (retiresOn: Day | null, day: Day) =>
+  retiresOn !== null && day >= retiresOn;
