@@ -1,10 +1,10 @@
 // Rules for what is typed or imported. They depend on today or on other records,
 // so a restore does not apply them: whatever was stored must come back.
-import type { z } from "zod";
+import { z } from "zod";
 import type { Career } from "../types/career";
-import { type Day, flag } from "../types/fields";
+import { choice, type Day, daySchema, flag, nameSchema } from "../types/fields";
 import { letterSchema } from "../types/letter";
-import { periodSchema } from "../types/period";
+import { periodSchema, TRACK_SCOPES } from "../types/period";
 import { profileSchema } from "../types/profile";
 import { promotionSchema } from "../types/promotion";
 import { ratingSchema } from "../types/rating";
@@ -28,17 +28,17 @@ const hasRecordBefore = ({ promotions, letters, ratings }: Career, day: Day) =>
   [...promotions, ...letters].some(({ date }) => date < day) ||
   ratings.some(({ year }) => year < yearOf(day));
 
-/** `storedAs` gives the career that a profile's id already has, if any. */
+/** `storedCareer` is asked at each check, so that one schema serves all the rows of a roster. */
 export const profileEntry = (
   ruleSets: RuleSet[],
   today: Day,
-  storedAs: (id: string) => Career | null | undefined,
+  storedCareer: () => Career | null,
 ) =>
   profileSchema.superRefine((profile, context) => {
     if (context.issues.some(({ path }) => path?.[0] === "appointmentDate"))
       return;
     const { appointmentDate, birthDate, currentGrade, currentStep } = profile;
-    const stored = storedAs(profile.id);
+    const stored = storedCareer();
     if (appointmentDate > today)
       return flag(context, "appointmentDate", "future");
     if (
@@ -103,3 +103,12 @@ export const promotionEntry = (career: Career, proposed: boolean) =>
     if (proposed && record.date < baselineOf(career, record.kind))
       flag(context, "date", "beforeBaseline");
   });
+
+/** An order for many employees needs its number and date, by which it is printed again. */
+export const orderEntry = z.object({
+  orderRef: nameSchema,
+  orderDate: daySchema,
+  scope: choice(TRACK_SCOPES),
+  timing: choice(["own", "shared"]),
+  effectiveDate: daySchema,
+});

@@ -16,7 +16,7 @@ export type LeftOutReason =
   "blocked" | "retired" | "replaced" | "beforeBaseline" | "missingLastDate";
 
 export type OrderLine = { kind: Track } & (
-  { grant: Grant } | { leftOut: LeftOutReason }
+  { grant: Grant; dueDate: Day } | { leftOut: LeftOutReason }
 );
 
 /** Grants one employee's chosen tracks under an order, and says why if one is left out. */
@@ -51,7 +51,7 @@ export const grantUnderOrder = (
         orderDate,
       });
       career = granted.career;
-      lines.push({ kind, grant: granted.grant });
+      lines.push({ kind, grant: granted.grant, dueDate });
     }
   }
   return { career, lines };

@@ -1,4 +1,4 @@
-import type { Cycle, Item, SkipReason, Step } from "../types/calculation";
+import type { Cycle, Item, Outcome } from "../types/calculation";
 import type { Career } from "../types/career";
 import type { PromotionRecord } from "../types/promotion";
 import { groupBy } from "../utils/collections";
@@ -7,10 +7,6 @@ import { runCycle } from "./cycle";
 import { addGrant } from "./grant";
 import { removeGrant } from "./grantUndo";
 import { trialIds } from "./proposal";
-
-export type Outcome = { item: Item } & (
-  { step: Step; reason?: never } | { reason: SkipReason }
-);
 
 /** What became of a record in a cycle. Null if it has no part in that track. */
 export const outcomeIn = (

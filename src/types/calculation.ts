@@ -64,6 +64,9 @@ export interface Skipped {
   reason: SkipReason;
 }
 
+/** What became of an item in one cycle. */
+export type Outcome = Skipped | { item: Item; step: Step; reason?: never };
+
 export interface Due {
   /** Null when the track is blocked. */
   dueDate: Day | null;

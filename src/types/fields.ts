@@ -16,7 +16,17 @@ export type FaultCode =
   | "countsFrom"
   | "duplicateYear"
   | "notForward"
-  | "beforeBaseline";
+  | "beforeBaseline"
+  | "notANumber"
+  | "garbled"
+  | "yearOnly"
+  | "shortYear"
+  | "ambiguousDate"
+  | "letterKind"
+  | "repeatedNumber"
+  | "repeatedPerson"
+  | "ambiguousPerson"
+  | "unknownPerson";
 
 /** A validation message: a code and its limits, which the screen translates. */
 export const fault = (code: FaultCode, ...limits: number[]) =>
@@ -50,6 +60,8 @@ export const daySchema = z.iso
 
 /** A calendar day as `YYYY-MM-DD`, so that days compare as strings. */
 export type Day = z.infer<typeof daySchema>;
+
+export type DateOrder = "dayFirst" | "monthFirst";
 
 export const instantSchema = z.iso.datetime({
   offset: true,

@@ -5,6 +5,7 @@ export type RefusalReason =
   | "gone"
   | "undoStale"
   | "tooManyProfiles"
+  | "nothingToGrant"
   | "ruleSetInUse"
   | "ruleSetBuiltIn"
   | "backupFailed"

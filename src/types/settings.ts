@@ -12,6 +12,8 @@ export const LANGUAGE_CHOICES = ["device", "ar", "en"] as const;
 export const DATE_FORMATS = ["iso", "ymd", "dmy", "long"] as const;
 export const THEME_CHOICES = ["system", "light", "dark"] as const;
 
+export const MAX_OPENING_LENGTH = 2_000;
+
 export type Language = "ar" | "en";
 export type DateFormat = (typeof DATE_FORMATS)[number];
 
@@ -25,7 +27,7 @@ export const settingsSchema = preferencesSchema.extend({
   theme: orElse(choice(THEME_CHOICES), "system"),
   activeProfileId: optional(idSchema),
   lastBackupAt: optional(instantSchema),
-  orderOpening: optional(text(2_000)),
+  orderOpening: optional(text(MAX_OPENING_LENGTH)),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -1,9 +1,7 @@
-import { type Day, daySchema } from "../types/fields";
+import { type DateOrder, type Day, daySchema } from "../types/fields";
 import { foldText } from "./arabic";
 import { dayFromParts } from "./days";
 import { monthNumber } from "./monthNames";
-
-export type DateOrder = "dayFirst" | "monthFirst";
 
 // A UTC time other than midnight may fall on another local day, so it is not taken off.
 const TIME =

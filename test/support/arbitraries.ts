@@ -37,12 +37,10 @@ const anyPeriod = fc
         days: fc.nat(70),
         countsFrom: fc.option(recentDay, { freq: 2 }),
       }),
-      fc
-        .tuple(recentDay, fc.nat(800))
-        .map(([startDate, days]) => ({
-          startDate,
-          endDate: plusDays(startDate, days),
-        })),
+      fc.tuple(recentDay, fc.nat(800)).map(([startDate, days]) => ({
+        startDate,
+        endDate: plusDays(startDate, days),
+      })),
     ),
   )
   .map(([kind, length]) => ({ ...kind, ...length }));

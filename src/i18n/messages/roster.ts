@@ -1,0 +1,131 @@
+import { bilingual } from "./bilingual";
+
+export const roster = bilingual(
+  {
+    roster: {
+      title: "Import a roster",
+      subtitle: "From an Excel (.xlsx) or CSV file",
+      export: "Export the roster to Excel",
+      needs:
+        "Each employee needs a name, grade, step and appointment date. With the last increment and promotion dates, the due dates come out right.",
+      choose: "Choose a file",
+      another: "Choose another file",
+      template: "Save the template",
+      templateHint:
+        "An empty workbook with every column, and a sheet for letters",
+      promise:
+        "You see a preview before anything is saved. Importing again updates people and never duplicates or deletes them. Up to 10,000 employees and 20 MB.",
+      sheet: "Roster",
+      helpSheet: "Help",
+      helpDates:
+        "Write dates as day/month/year with a four-digit year. Seniority months count toward the next promotion.",
+      helpLetters:
+        "The letters sheet is optional, and so are its months. Its kinds: {{kinds}}.",
+      reading: "Reading the roster…",
+      importing: "Saving the roster…",
+      imported: "Roster imported",
+      preview: "Preview",
+      ruleSet: "Rule set for new employees",
+      dateOrder: "Dates are read as",
+      dateOrders: { dayFirst: "Day/month/year", monthFirst: "Month/day/year" },
+      whichSheet: "Sheet to import (one of {{total}})",
+      columns: "Check the columns",
+      noColumn: "Not in the file",
+      needsChoice: "Choose one",
+      ignored: "Not read or stored: {{columns}}",
+      tabs: {
+        problems: "Problems",
+        officeDates: "Dates differ",
+        flagged: "To check",
+        new: "New",
+        changed: "Changed",
+        unchanged: "Unchanged",
+      },
+      row: "Row {{row}}",
+      fieldChange: "{{field}}: from {{from}} to {{to}}",
+      newLetters: "New letters: {{total}}",
+      noRows: "No rows here",
+      flags: {
+        noLastDates: "A last date is missing",
+        futureLastDate: "A last date is in the future",
+        outdated:
+          "Older than a recorded grant: grade, step and last dates stay",
+      },
+      officeDatesHint:
+        "The office's dates may include letters that the app does not know of. A ticked date is kept as a carried-over period; do not enter those letters again.",
+      keepAll: "Keep all the office's dates",
+      keepNone: "Use the app's dates for all",
+      officeSays: "office {{date}}",
+      appSays: "app {{date}}",
+      cannotKeep: "The rules cannot give the office's date",
+      officeDateNote: "Keeps the date in the office's roster",
+      problemsSkipped: "Rows with a problem are left out.",
+      import: "Import ({{total}})",
+      nothing: "Nothing to import",
+    },
+  },
+  {
+    roster: {
+      title: "استيراد الملاك",
+      subtitle: "من ملف Excel أو CSV",
+      export: "تصدير الملاك إلى Excel",
+      needs:
+        "يلزم لكل موظف الاسم والدرجة والمرحلة وتاريخ التعيين. ومع تاريخي آخر علاوة وآخر ترفيع تأتي المواعيد صحيحة.",
+      choose: "اختيار ملف",
+      another: "اختيار ملف آخر",
+      template: "حفظ النموذج",
+      templateHint: "جدول فارغ بجميع الأعمدة، وورقة للكتب",
+      promise:
+        "تظهر معاينة قبل حفظ أي شيء. إعادة الاستيراد تحدّث الموظفين ولا تكرّرهم ولا تحذفهم. الحد 10,000 موظف و20 ميغابايت.",
+      sheet: "الملاك",
+      helpSheet: "إرشادات",
+      helpDates:
+        "تُكتب التواريخ يوم/شهر/سنة والسنة بأربعة أرقام. تُحتسب أشهر القدم للترفيع القادم.",
+      helpLetters:
+        "ورقة الكتب اختيارية وكذلك عدد الأشهر فيها. الأنواع: {{kinds}}.",
+      reading: "جارٍ قراءة الملاك…",
+      importing: "جارٍ حفظ الملاك…",
+      imported: "استُورد الملاك",
+      preview: "المعاينة",
+      ruleSet: "ضوابط الموظفين الجدد",
+      dateOrder: "تُقرأ التواريخ هكذا",
+      dateOrders: {
+        dayFirst: "اليوم ثم الشهر ثم السنة",
+        monthFirst: "الشهر ثم اليوم ثم السنة",
+      },
+      whichSheet: "الورقة المستورَدة (واحدة من {{total}})",
+      columns: "مراجعة الأعمدة",
+      noColumn: "غير موجود في الملف",
+      needsChoice: "يلزم الاختيار",
+      ignored: "لا يُقرأ ولا يُحفظ: {{columns}}",
+      tabs: {
+        problems: "أخطاء",
+        officeDates: "مواعيد مختلفة",
+        flagged: "للمراجعة",
+        new: "جديد",
+        changed: "معدَّل",
+        unchanged: "بلا تغيير",
+      },
+      row: "الصف {{row}}",
+      fieldChange: "{{field}}: من {{from}} إلى {{to}}",
+      newLetters: "كتب جديدة: {{total}}",
+      noRows: "لا توجد صفوف هنا",
+      flags: {
+        noLastDates: "ينقصه تاريخ آخر علاوة أو ترفيع",
+        futureLastDate: "آخر علاوة أو ترفيع في المستقبل",
+        outdated: "أقدم من منح مسجَّل: تبقى الدرجة والمرحلة وتاريخاهما",
+      },
+      officeDatesHint:
+        "قد تتضمن مواعيد الدائرة كتباً لا يعرفها التطبيق. يُعتمد الموعد المؤشَّر بصفة قِدَم مدوَّر، فلا تُدخل تلك الكتب مرة أخرى.",
+      keepAll: "اعتماد مواعيد الدائرة كلها",
+      keepNone: "اعتماد مواعيد التطبيق للجميع",
+      officeSays: "الدائرة {{date}}",
+      appSays: "التطبيق {{date}}",
+      cannotKeep: "لا تسمح الضوابط بموعد الدائرة",
+      officeDateNote: "لاعتماد الموعد الوارد في ملاك الدائرة",
+      problemsSkipped: "تُستبعد الصفوف التي فيها أخطاء.",
+      import: "استيراد ({{total}})",
+      nothing: "لا جديد للاستيراد",
+    },
+  },
+);

@@ -1,0 +1,35 @@
+import { hasRetired } from "../engine/retirement";
+import type { Day } from "../types/fields";
+import { compareText } from "../utils/collections";
+import type { Context } from "./context";
+import { countRows } from "./database/rows";
+import { selectMatchingIds } from "./database/search";
+import type { Overview, Summary } from "./dueIndex";
+
+export const searchProfileIds = ({ db }: Context, query: string) =>
+  db.read((sql) => selectMatchingIds(sql, query));
+
+/** The first matches in name order. Only these are calculated. */
+export const searchProfiles = async (
+  { db, index }: Context,
+  query: string,
+  limit: number,
+) => {
+  const { ids, total } = await db.read(async (sql) => ({
+    ids: await selectMatchingIds(sql, query, limit),
+    total: await countRows(sql, "profiles"),
+  }));
+  return { rows: await index.summaries(ids), total };
+};
+
+/** Everyone by their next date, with the retired and the blocked last. */
+export const sortByNextDate = ({ byName }: Overview, today: Day): Summary[] =>
+  byName
+    .map((summary) => ({
+      summary,
+      next: hasRetired(summary.retiresOn, today)
+        ? "retired"
+        : (summary.dues[0]?.dueDate ?? "never"),
+    }))
+    .sort((a, b) => compareText(a.next, b.next))
+    .map(({ summary }) => summary);
