@@ -1,0 +1,45 @@
+import { I18nManager, Text, type TextProps } from "react-native";
+import { useRtl } from "../i18n/direction";
+import { type Tone, TYPE } from "../theme/tokens";
+import { usePalette } from "../theme/usePalette";
+
+interface Props extends TextProps {
+  variant?: keyof typeof TYPE;
+  tone?: Tone | "soft";
+  centred?: boolean;
+}
+
+/** All text in the app. It starts at the language's side, whatever script it is in. */
+export const Words = ({
+  variant = "body",
+  tone,
+  centred,
+  style,
+  ...rest
+}: Props) => {
+  const palette = usePalette();
+  const rtl = useRtl();
+  const color = !tone
+    ? palette.ink
+    : tone === "soft"
+      ? palette.inkSoft
+      : palette.tones[tone].ink;
+  // Where React Native mirrors the layout itself, it swaps "left" and "right" too.
+  const start = rtl === Boolean(I18nManager.isRTL) ? "left" : "right";
+  return (
+    <Text
+      // Large type grows less, as it does in the system's own apps.
+      maxFontSizeMultiplier={TYPE[variant].fontSize >= 22 ? 1.4 : 2}
+      {...rest}
+      style={[
+        TYPE[variant],
+        {
+          color,
+          textAlign: centred ? "center" : start,
+          writingDirection: rtl ? "rtl" : "ltr",
+        },
+        style,
+      ]}
+    />
+  );
+};

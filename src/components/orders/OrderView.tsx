@@ -1,0 +1,104 @@
+import { useState } from "react";
+import { destinationOf, originOf } from "../../engine/position";
+import { useServices } from "../../hooks/useApp";
+import { usePrintMenu } from "../../hooks/usePrintMenu";
+import { useWording } from "../../hooks/useWording";
+import type { OrderedGrant } from "../../services/orders";
+import { orderReport } from "../../services/reports/orderReport";
+import { changeSettings } from "../../services/settings";
+import { useSession } from "../../store/session";
+import type { Order } from "../../types/promotion";
+import { MAX_OPENING_LENGTH } from "../../types/settings";
+import { ActionButton } from "../ActionButton";
+import { Blank } from "../Blank";
+import { Wrap } from "../Flow";
+import { Input, Labelled } from "../form/Input";
+import { Row } from "../Row";
+import { RowList } from "../RowList";
+import { Screen } from "../Screen";
+import { TRACK_LOOKS } from "../trackLooks";
+
+interface Props {
+  order: Order;
+  grants: OrderedGrant[];
+}
+
+export const OrderView = ({ order, grants }: Props) => {
+  const wording = useWording();
+  const { t, day, dinars, line, move, own } = wording;
+  const context = useServices();
+  const lastOpening = useSession(({ settings }) => settings.orderOpening);
+  const [typed, setTyped] = useState<string | null>(null);
+  const opening = typed ?? lastOpening ?? t("orders.defaultOpening");
+
+  // An office words all its orders alike, so the opening is kept for the next one.
+  const printMenu = usePrintMenu(async () => {
+    if (typed !== null)
+      await changeSettings(context, { orderOpening: typed.trim() || null });
+    return orderReport(wording, order, opening, grants);
+  });
+  const printButtons = (
+    <Wrap>
+      {printMenu.map(({ title, ...item }, index) => (
+        <ActionButton
+          key={title}
+          {...item}
+          grow
+          label={title}
+          look={index === 0 ? "solid" : "wash"}
+        />
+      ))}
+    </Wrap>
+  );
+
+  return (
+    <Screen
+      title={t("orders.one")}
+      subtitle={line(
+        t("orders.named", { ref: own(order.orderRef ?? "") }),
+        order.orderDate && day(order.orderDate),
+      )}
+      footer={grants.length > 0 && printButtons}
+    >
+      <RowList
+        header={
+          grants.length > 0 && (
+            <Labelled
+              label={t("orders.opening")}
+              hint={t("orders.openingHint")}
+            >
+              <Input
+                multiline
+                label={t("orders.opening")}
+                value={opening}
+                onChangeText={setTyped}
+                maxLength={MAX_OPENING_LENGTH}
+              />
+            </Labelled>
+          )
+        }
+        sections={[
+          {
+            title: t("orders.grants", { total: grants.length }),
+            items: grants,
+          },
+        ]}
+        keyOf={({ record }) => record.id}
+        renderRow={({ profile, record, newSalary }) => (
+          <Row
+            {...TRACK_LOOKS[record.kind]}
+            title={profile.name}
+            detail={line(
+              `${t(`tracks.${record.kind}`)} ${day(record.date)}`,
+              move(originOf(record), destinationOf(record)),
+              dinars(newSalary),
+            )}
+          />
+        )}
+        empty={
+          <Blank icon="document-text-outline" title={t("orders.noGrants")} />
+        }
+      />
+    </Screen>
+  );
+};

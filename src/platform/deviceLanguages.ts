@@ -1,0 +1,4 @@
+import { getLocales } from "expo-localization";
+
+export const deviceLanguages = () =>
+  getLocales().map(({ languageCode }) => languageCode ?? "");
