@@ -33,7 +33,7 @@ export const FigureTile = ({
     <>
       <View style={short ? styles.beside : styles.above}>
         <Swatch icon={icon} tone={tone} />
-        <Words variant={short ? "figure" : "heading"}>{figure}</Words>
+        <Words variant={short ? "figure" : "strong"}>{figure}</Words>
       </View>
       <Words variant="tag">{label}</Words>
       {detail ? (

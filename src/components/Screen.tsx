@@ -82,7 +82,7 @@ export const Screen = ({
             <Words
               variant="small"
               tone="soft"
-              numberOfLines={1}
+              numberOfLines={2}
               maxFontSizeMultiplier={1.3}
               style={styles.subtitle}
             >

@@ -1,6 +1,21 @@
 import { SegmentedButtons } from "react-native-paper";
-import { RADIUS, SPACE, TYPE } from "../theme/tokens";
+import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from "../theme/tokens";
 import { styleHook, usePalette } from "../theme/usePalette";
+
+// Paper squares some corners with inline styles, which only another inline style overrides everywhere.
+const SEGMENT = {
+  flexGrow: 1,
+  flexShrink: 0,
+  flexBasis: "auto",
+  flex: undefined,
+  minWidth: TOUCH_TARGET,
+  overflow: "hidden",
+  borderWidth: 0,
+  borderTopLeftRadius: RADIUS.md,
+  borderTopRightRadius: RADIUS.md,
+  borderBottomLeftRadius: RADIUS.md,
+  borderBottomRightRadius: RADIUS.md,
+} as const;
 
 interface Props<V> {
   options: { value: V; label: string }[];
@@ -24,7 +39,7 @@ export const Segments = <V extends string>({
       theme={{ roundness: 0 }}
       buttons={options.map((option) => ({
         ...option,
-        style: styles.segment,
+        style: SEGMENT,
         labelStyle: styles.label,
         labelMaxFontSizeMultiplier: 2,
         uncheckedColor: inkOnInset,
@@ -41,18 +56,6 @@ const useStyles = styleHook((palette) => ({
     borderWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.card,
-  },
-  segment: {
-    flex: undefined,
-    flexGrow: 1,
-    flexBasis: "auto",
-    minWidth: 44,
-    overflow: "hidden",
-    borderWidth: 0,
-    borderTopLeftRadius: RADIUS.md,
-    borderTopRightRadius: RADIUS.md,
-    borderBottomLeftRadius: RADIUS.md,
-    borderBottomRightRadius: RADIUS.md,
   },
   // Paper fixes a segment's padding at 9 by 16. These make it 44 pt tall and fit four on a small phone.
   label: {

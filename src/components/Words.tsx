@@ -9,12 +9,19 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
+/** A line may break at a hyphen, so a date inside a sentence gets word joiners. */
+const keepDatesWhole = (text: string) =>
+  text.includes(" ")
+    ? text.replace(/(\d{4})-(\d\d)-(?=\d\d)/g, "$1-\u2060$2-\u2060")
+    : text;
+
 /** All text in the app. It starts at the language's side, whatever script it is in. */
 export const Words = ({
   variant = "body",
   tone,
   centred,
   style,
+  children,
   ...rest
 }: Props) => {
   const palette = usePalette();
@@ -40,6 +47,8 @@ export const Words = ({
         },
         style,
       ]}
-    />
+    >
+      {typeof children === "string" ? keepDatesWhole(children) : children}
+    </Text>
   );
 };

@@ -7,6 +7,7 @@ import {
   STANDING_FIELDS,
 } from "../types/profile";
 import type { PromotionRecord, Stamp } from "../types/promotion";
+import type { RuleSet } from "../types/ruleSet";
 import type { Track } from "../types/scale";
 import { withRow } from "../utils/collections";
 import { baselineOf } from "./baseline";
@@ -31,10 +32,14 @@ const isNewest = (
   !promotions.some((other) => other.kind === kind && other.date > date);
 
 /** An increment that belongs to the grade before the last promotion adds no step. */
-export const incrementAddsStep = ({ profile, rules }: Career, date: Day) =>
-  !profile.lastPromotionDate ||
-  date > profile.lastPromotionDate ||
-  (date === profile.lastPromotionDate && rules.promotionRestartsIncrement);
+export const incrementAddsStep = (
+  rules: RuleSet,
+  date: Day,
+  promotedOn: Day | null,
+) =>
+  !promotedOn ||
+  date > promotedOn ||
+  (date === promotedOn && rules.promotionRestartsIncrement);
 
 const movedProfile = (career: Career, record: PromotionRecord): Profile => {
   const profile = {
@@ -43,7 +48,11 @@ const movedProfile = (career: Career, record: PromotionRecord): Profile => {
   };
   if (isBehind(destinationOf(record), positionOf(profile))) return profile;
   if (record.kind === "increment")
-    return incrementAddsStep(career, record.date)
+    return incrementAddsStep(
+      career.rules,
+      record.date,
+      profile.lastPromotionDate,
+    )
       ? { ...profile, currentStep: record.toStep }
       : profile;
   return {

@@ -33,12 +33,15 @@ interface Known {
   appointmentDate: Day;
   currentStep: number;
   lastIncrementDate: Day | null;
+  inStartingGrade: boolean;
 }
+
+const YEARS_TO_FIRST_PROMOTION = 4;
 
 /**
  * Guesses for someone who does not know their last dates: the appointment's
  * latest anniversary, and a year before that for each step past the first.
- * Null where the guess would not be after the appointment.
+ * Null where there cannot have been such a grant yet.
  */
 export const estimateLastDates = (
   known: Known,
@@ -53,6 +56,10 @@ export const estimateLastDates = (
   );
   return {
     increment: increment > appointmentDate ? increment : null,
-    promotion: promotion > appointmentDate ? promotion : null,
+    promotion:
+      promotion > appointmentDate &&
+      !(known.inStartingGrade && years < YEARS_TO_FIRST_PROMOTION)
+        ? promotion
+        : null,
   };
 };

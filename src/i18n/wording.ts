@@ -16,6 +16,9 @@ export const resolveLanguage = (
     ? (deviceLanguages.find((code) => code === "ar" || code === "en") ?? "ar")
     : choice;
 
+/** Keeps each number on the same line as the word before it. */
+const bindNumbers = (text: string) => text.replace(/ (?=\d)/g, "\u00a0");
+
 const createWording = (language: Language, dateFormat: DateFormat) => {
   const { t } = translatorFor(language);
   const rtl = language === "ar";
@@ -45,7 +48,7 @@ const createWording = (language: Language, dateFormat: DateFormat) => {
     number: groupDigits,
     dinars: (amount: number) => t("units.dinars", { amount }),
     position: ({ grade, step }: Position) =>
-      t("units.position", { grade, step }),
+      bindNumbers(t("units.position", { grade, step })),
     list: (parts: string[]) => parts.join(t("units.comma")),
     day: (day: Day) => {
       const text = formatDay(day, dateFormat, language);
@@ -70,8 +73,11 @@ const createWording = (language: Language, dateFormat: DateFormat) => {
       });
     },
     /** Short facts on one line. Empty ones are left out. */
-    line: (...parts: (string | false | null | undefined)[]) =>
-      parts.flatMap((part) => (part ? own(part) : [])).join(" · "),
+    line: (...parts: (string | false | null | undefined)[]) => {
+      const text = parts.flatMap((part) => (part ? own(part) : [])).join(" · ");
+      // Android takes a line's direction from its first letter outside an isolate, and here there is none.
+      return rtl && text ? `\u200f${text}` : text;
+    },
     ruleSetName: ({ id, name }: RuleSet) => {
       if (id === STANDARD_RULES.id && name === STANDARD_RULES.name)
         return t("rules.standard");

@@ -1,14 +1,8 @@
 import { getDocumentAsync } from "expo-document-picker";
-import {
-  Directory,
-  File,
-  type FileHandle,
-  FileMode,
-  Paths,
-} from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import type { Files, NewFile, ReadableFile } from "../types/platform";
-import { isObject } from "../utils/collections";
+import { chunked, isObject } from "../utils/collections";
 import { createQueue } from "../utils/pacing";
 
 const OUTBOX = "Outbox";
@@ -23,36 +17,43 @@ export const nullIfCancelled =
     throw error;
   };
 
-const withHandle = <T>(
-  file: File,
-  mode: FileMode,
-  work: (handle: FileHandle) => T,
-) => {
-  const handle = file.open(mode);
-  try {
-    return work(handle);
-  } finally {
-    handle.close();
+/** About 20 MB of a backup: most files take one write, and none strains Android's heap. */
+const PARTS_PER_WRITE = 40;
+
+const joined = (parts: Uint8Array[]) => {
+  const bytes = new Uint8Array(
+    parts.reduce((size, part) => size + part.length, 0),
+  );
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
   }
+  return bytes;
 };
 
 export const toReadable = (file: File, name = file.name): ReadableFile => ({
   name,
   uri: file.uri,
   size: file.size,
-  read: async (offset, length) =>
-    withHandle(file, FileMode.ReadOnly, (handle) => {
+  read: async (offset, length) => {
+    const handle = file.open(FileMode.ReadOnly);
+    try {
       handle.offset = offset;
       return handle.readBytes(length);
-    }),
+    } finally {
+      handle.close();
+    }
+  },
 });
 
 /** `createFile`, because `File.create` throws inside a folder that the user picked on Android. */
 const writeInto = (folder: Directory, { name, mimeType, parts }: NewFile) => {
   const file = folder.createFile(name, mimeType);
   try {
-    withHandle(file, FileMode.WriteOnly, (handle) =>
-      parts.forEach((part) => handle.writeBytes(part)),
+    // Not through a handle: in a picked folder, Android can collect its descriptor in mid-write.
+    chunked(parts, PARTS_PER_WRITE).forEach((block, index) =>
+      file.write(joined(block), { append: index > 0 }),
     );
   } catch (error) {
     // Half a backup must not be left looking like a whole one.

@@ -1,6 +1,6 @@
-import { destinationOf, originOf, salaryAt } from "../engine/position";
+import { recordedMoves } from "../engine/history";
+import { salaryAt } from "../engine/position";
 import type { Order } from "../types/promotion";
-import { compareText } from "../utils/collections";
 import { mapCareers } from "./careers";
 import type { Context } from "./context";
 
@@ -26,22 +26,18 @@ export const loadOrder = async (
       orderDate,
     ),
   );
-  const grants = await mapCareers(
-    context,
-    ids,
-    ({ profile, rules, promotions }) =>
-      promotions
-        .filter(
-          (record) =>
-            record.orderRef === orderRef && record.orderDate === orderDate,
-        )
-        .sort((a, b) => compareText(a.date, b.date))
-        .map((record) => ({
-          profile,
-          record,
-          oldSalary: salaryAt(rules, originOf(record)),
-          newSalary: salaryAt(rules, destinationOf(record)),
-        })),
+  const grants = await mapCareers(context, ids, (career) =>
+    recordedMoves(career)
+      .filter(
+        ({ record }) =>
+          record.orderRef === orderRef && record.orderDate === orderDate,
+      )
+      .map(({ record: { id, kind, date }, from, to }) => ({
+        id,
+        profile: career.profile,
+        grant: { kind, date, from, ...to, salary: salaryAt(career.rules, to) },
+        oldSalary: salaryAt(career.rules, from),
+      })),
   );
   return grants.flat();
 };

@@ -46,7 +46,7 @@ export const BulkActions = ({
       onPress: () => navigation.navigate("bulk-letter", { profileIds }),
     },
     {
-      icon: "scale-outline",
+      icon: "options-outline",
       tone: "info",
       title: t("bulk.changeRules"),
       onPress: () => setOpen("rules"),

@@ -14,21 +14,15 @@ export const ProfileSwitcher = ({ profile }: { profile: Profile }) => {
   const styles = useStyles();
   const { t, position } = useWording();
   const navigation = useRoutes();
-  const standing = position(positionOf(profile));
   return (
     <View role="heading" aria-level={1}>
       <Tap
-        aria-label={`${profile.name} ${standing}. ${t("profiles.switch")}`}
         onPress={() => navigation.navigate("profiles")}
         style={styles.switcher}
       >
         <Initials name={profile.name} />
         <View style={styles.text}>
-          <Words
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-          >
+          <Words variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {profile.name}
           </Words>
           <Words
@@ -37,10 +31,12 @@ export const ProfileSwitcher = ({ profile }: { profile: Profile }) => {
             maxFontSizeMultiplier={1.3}
             style={styles.standing}
           >
-            {standing}
+            {position(positionOf(profile))}
           </Words>
         </View>
-        <Icon name="chevron-down" size={16} />
+        <View role="img" aria-label={t("profiles.switch")}>
+          <Icon name="chevron-down" size={16} />
+        </View>
       </Tap>
     </View>
   );

@@ -158,7 +158,7 @@ const useStyles = styleHook((palette) => ({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
-  multiline: { minHeight: 104, textAlignVertical: "top" },
+  multiline: { minHeight: 128, textAlignVertical: "top" },
   opener: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,

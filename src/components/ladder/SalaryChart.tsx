@@ -37,6 +37,7 @@ export const SalaryChart = ({ rungs, horizon }: Props) => {
 
   const solid = { stroke: accent, strokeWidth: 2.5, fill: "none" };
   const dashed = { ...solid, strokeWidth: 2, strokeDasharray: "4 3" };
+  const dotted = { stroke: inkSoft, strokeWidth: 1.5, strokeDasharray: "1 3" };
   const marker = { stroke: tones.caution.ink, strokeWidth: 1.5 };
   const label = {
     fill: inkSoft,
@@ -84,6 +85,7 @@ export const SalaryChart = ({ rungs, horizon }: Props) => {
               y1={chart.today.top}
               y2={chart.today.bottom}
             />
+            <Path {...dotted} d={chart.gapPath} />
             <Path {...dashed} d={chart.projectedPath} />
             <Path {...solid} d={chart.recordedPath} />
             {chart.promotions.map(({ x, y, projected }, index) => (
@@ -100,13 +102,18 @@ export const SalaryChart = ({ rungs, horizon }: Props) => {
           </Svg>
         )}
       </View>
-      <Wrap aria-hidden gap="md">
+      <Wrap aria-hidden>
         <Key label={t("ladder.recorded")}>
           <Path {...solid} d="M0 7H18" />
         </Key>
         <Key label={t("ladder.projected")}>
           <Path {...dashed} d="M0 7H18" />
         </Key>
+        {chart.gapPath !== "" && (
+          <Key label={t("ladder.unrecorded")}>
+            <Path {...dotted} d="M0 7H18" />
+          </Key>
+        )}
         <Key label={t("tracks.promotion")}>
           <Circle cx={9} cy={7} r={5} fill={accent} />
         </Key>

@@ -43,8 +43,17 @@ export const layOutChart = (
     );
   const yOf = (salary: number) =>
     floor - ((salary - low) / (high - low)) * (floor - MARGIN.top);
-  const stairs = (from: Day, salary: number, steps: Rung[], until: Day) =>
-    `M${xOf(from)} ${yOf(salary)}${steps.map((rung) => `H${xOf(rung.date)}V${yOf(rung.salary)}`).join("")}H${xOf(until)}`;
+  const point = ({ date, salary }: Pick<Rung, "date" | "salary">) =>
+    `${xOf(date)} ${yOf(salary)}`;
+  // A step across unrecorded years would claim that the salary stood still in them.
+  const stairs = (date: Day, steps: Rung[], until: Day, acrossGap = "M") => {
+    const treads = steps.map((rung) =>
+      rung.afterGap
+        ? acrossGap + point(rung)
+        : `H${xOf(rung.date)}V${yOf(rung.salary)}`,
+    );
+    return `M${point({ date, salary: salaryOn(date) })}${treads.join("")}H${xOf(until)}`;
+  };
 
   // An overdue grant is projected on its past date, so the dashed line can leave the solid one before today.
   const recorded = rungs.filter((rung) => !rung.projected);
@@ -57,12 +66,19 @@ export const layOutChart = (
     projected[0] && projected[0].date < now ? projected[0].date : now;
   const salaryOn = (day: Day) =>
     recorded.findLast(({ date }) => date <= day)?.salary ?? low;
-  const recordedPath = stairs(first, salaryOn(first), recorded, now);
 
   return {
-    recordedPath,
-    recordedArea: `${recordedPath}V${floor}H${xOf(first)}Z`,
-    projectedPath: stairs(fork, salaryOn(fork), projected, last),
+    recordedPath: stairs(first, recorded, now),
+    recordedArea: `${stairs(first, recorded, now, "L")}V${floor}H${xOf(first)}Z`,
+    gapPath: recorded
+      .map((rung, index) => {
+        const before = recorded[index - 1];
+        return before && rung.afterGap
+          ? `M${point(before)}L${point(rung)}`
+          : "";
+      })
+      .join(""),
+    projectedPath: stairs(fork, projected, last),
     promotions: rungs
       .filter(({ kind }) => kind === "promotion")
       .map((rung) => ({

@@ -6,37 +6,41 @@ import { monthEnd } from "../../utils/days";
 import { ActionButton } from "../ActionButton";
 import { Notice } from "../Notice";
 import { Row, RowGroup } from "../Row";
-import { TRACK_LOOKS } from "../trackLooks";
+import { GrantRow } from "./GrantRow";
 
 const PAGE = 25;
 
 type Lines = Awaited<ReturnType<typeof previewOrder>>;
 
 const LineGroup = ({ title, lines }: { title: string; lines: Lines }) => {
-  const { t, day, line, move, number } = useWording();
+  const { t, line, number } = useWording();
   const [shown, setShown] = useState(PAGE);
   if (lines.length === 0) return null;
   return (
     <>
       <RowGroup title={`${title}: ${number(lines.length)}`}>
-        {lines.slice(0, shown).map((entry) => (
-          <Row
-            key={`${entry.profile.id} ${entry.kind}`}
-            {...TRACK_LOOKS[entry.kind]}
-            title={entry.profile.name}
-            detail={
-              "grant" in entry
-                ? line(
-                    `${t(`tracks.${entry.kind}`)} ${day(entry.grant.date)}`,
-                    move(entry.grant.from, entry.grant),
-                  )
-                : line(
-                    t(`tracks.${entry.kind}`),
-                    t(`orders.leftOutBecause.${entry.leftOut}`),
-                  )
-            }
-          />
-        ))}
+        {lines
+          .slice(0, shown)
+          .map((entry, index) =>
+            "grant" in entry ? (
+              <GrantRow
+                key={index}
+                name={entry.profile.name}
+                grant={entry.grant}
+              />
+            ) : (
+              <Row
+                key={index}
+                icon="remove-circle-outline"
+                tone="caution"
+                title={entry.profile.name}
+                detail={line(
+                  t(`tracks.${entry.kind}`),
+                  t(`orders.leftOutBecause.${entry.leftOut}`),
+                )}
+              />
+            ),
+          )}
       </RowGroup>
       {lines.length > shown && (
         <ActionButton

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { destinationOf, originOf } from "../../engine/position";
 import { useServices } from "../../hooks/useApp";
 import { usePrintMenu } from "../../hooks/usePrintMenu";
 import { useWording } from "../../hooks/useWording";
@@ -13,10 +12,9 @@ import { ActionButton } from "../ActionButton";
 import { Blank } from "../Blank";
 import { Wrap } from "../Flow";
 import { Input, Labelled } from "../form/Input";
-import { Row } from "../Row";
 import { RowList } from "../RowList";
 import { Screen } from "../Screen";
-import { TRACK_LOOKS } from "../trackLooks";
+import { GrantRow } from "./GrantRow";
 
 interface Props {
   order: Order;
@@ -25,7 +23,7 @@ interface Props {
 
 export const OrderView = ({ order, grants }: Props) => {
   const wording = useWording();
-  const { t, day, dinars, line, move, own } = wording;
+  const { t, day, line, own } = wording;
   const context = useServices();
   const lastOpening = useSession(({ settings }) => settings.orderOpening);
   const [typed, setTyped] = useState<string | null>(null);
@@ -83,17 +81,9 @@ export const OrderView = ({ order, grants }: Props) => {
             items: grants,
           },
         ]}
-        keyOf={({ record }) => record.id}
-        renderRow={({ profile, record, newSalary }) => (
-          <Row
-            {...TRACK_LOOKS[record.kind]}
-            title={profile.name}
-            detail={line(
-              `${t(`tracks.${record.kind}`)} ${day(record.date)}`,
-              move(originOf(record), destinationOf(record)),
-              dinars(newSalary),
-            )}
-          />
+        keyOf={({ id }) => id}
+        renderRow={({ profile, grant }) => (
+          <GrantRow name={profile.name} grant={grant} />
         )}
         empty={
           <Blank icon="document-text-outline" title={t("orders.noGrants")} />

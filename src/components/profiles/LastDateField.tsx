@@ -23,14 +23,23 @@ export const LastDateField = ({
   const { t, day } = useWording();
   const today = useToday();
   const name = LAST_DATE_FIELD[track];
-  const [value, appointment, step, lastIncrement] = useWatch({
-    control,
-    name: [name, "appointmentDate", "currentStep", "lastIncrementDate"],
-  });
+  const [value, appointment, step, lastIncrement, startGrade, currentGrade] =
+    useWatch({
+      control,
+      name: [
+        name,
+        "appointmentDate",
+        "currentStep",
+        "lastIncrementDate",
+        "startGrade",
+        "currentGrade",
+      ],
+    });
   const appointmentDate = validDay(appointment);
   const known = {
     currentStep: stepSchema.safeParse(step).data ?? 1,
     lastIncrementDate: validDay(lastIncrement),
+    inStartingGrade: startGrade === currentGrade,
   };
   const estimate =
     !value &&

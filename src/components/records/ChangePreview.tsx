@@ -53,11 +53,11 @@ export const ChangePreview = <L extends RecordList>({
           outcome && describeSurprise(wording, changed, after[track], outcome);
         return (
           <Row key={track} {...TRACK_LOOKS[track]} title={t(`next.${track}`)}>
-            <Words>
-              {t(
-                dates.from === dates.to ? "preview.stays" : "preview.moves",
-                dates,
-              )}
+            <Words variant="strong">{dates.to}</Words>
+            <Words variant="small" tone="soft">
+              {dates.from === dates.to
+                ? t("units.noChange")
+                : t("preview.was", { date: dates.from })}
             </Words>
             {why ? (
               <Words variant="small" tone="caution">

@@ -1,6 +1,6 @@
 import { runCycles } from "../../engine/calculate";
 import { isPenalty } from "../../engine/letters";
-import { destinationOf, originOf } from "../../engine/position";
+import { recordedMoves } from "../../engine/history";
 import {
   describeLetter,
   describePeriod,
@@ -61,14 +61,14 @@ const unsorted = (
         },
       }));
     case "promotions":
-      return career.promotions.map((record) => ({
+      return recordedMoves(career).map(({ record, from, to }) => ({
         record,
         date: record.date,
         look: {
           ...TRACK_LOOKS[record.kind],
           title: line(t(`tracks.${record.kind}`), day(record.date)),
           detail: line(
-            move(originOf(record), destinationOf(record)),
+            move(from, to),
             record.orderRef && t("orders.named", { ref: own(record.orderRef) }),
           ),
         },
@@ -93,10 +93,9 @@ export const recordRows = (
   career: Career,
   list: RecordList,
 ) => {
-  const rows = unsorted(wording, career, list).sort(
-    (a, b) =>
-      compareText(b.date, a.date) || compareText(a.record.id, b.record.id),
-  );
+  const rows = unsorted(wording, career, list)
+    .reverse()
+    .sort((a, b) => compareText(b.date, a.date));
   if (list === "promotions") return rows;
   const cycles = runCycles(career);
   return rows.map((row) => ({

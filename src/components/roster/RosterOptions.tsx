@@ -56,7 +56,7 @@ export const RosterOptions = ({
     <>
       <RowGroup>
         <ChoiceRow
-          icon="scale-outline"
+          icon="options-outline"
           label={t("roster.ruleSet")}
           options={ruleSets.map((rules) => describeRuleSet(wording, rules))}
           value={ruleSetId}

@@ -52,21 +52,21 @@ const problemRow = (
   icon: "alert-circle-outline",
   tone: "danger",
   title: wording.line(sheet, wording.t("roster.row", { row }), column),
-  detail: wording.line(value, describeFault(wording, fault)),
+  detail: `${wording.line(value)}\n${describeFault(wording, fault)}`.trim(),
 });
 
 const officeDateRow = (
-  { t, day, line }: Wording,
+  { t, day }: Wording,
   { name, track, officeDate, appDate, periods }: OfficeDateLine,
 ): RowProps => ({
   title: name,
-  detail: line(
+  detail: [
     t(`next.${track}`),
     t("roster.officeSays", { date: day(officeDate) }),
     t("roster.appSays", {
       date: appDate ? day(appDate) : t("statuses.blocked"),
     }),
-  ),
+  ].join("\n"),
   pills: periods ? [] : [{ label: t("roster.cannotKeep"), tone: "caution" }],
 });
 

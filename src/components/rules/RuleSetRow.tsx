@@ -27,7 +27,7 @@ export const RuleSetRow = ({
     });
   return (
     <Row
-      icon={rules.builtIn ? "lock-closed-outline" : "scale-outline"}
+      icon={rules.builtIn ? "lock-closed-outline" : "options-outline"}
       title={label}
       detail={detail}
       pills={pills}

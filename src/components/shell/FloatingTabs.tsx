@@ -15,7 +15,7 @@ import { Words } from "../Words";
 const ICONS = {
   dashboard: "home",
   records: "documents",
-  rules: "scale",
+  rules: "options",
   settings: "settings",
 } as const;
 

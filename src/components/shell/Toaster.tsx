@@ -63,5 +63,5 @@ const useStyles = styleHook(() => ({
   // Clear of the tab bar and of a screen's footer.
   wrapper: { ...COLUMN, bottom: 72 },
   toast: { marginHorizontal: SPACE.md, borderRadius: RADIUS.lg },
-  action: { ...TYPE.label, marginVertical: SPACE.md },
+  action: { ...TYPE.label, marginVertical: 14 },
 }));

@@ -105,8 +105,7 @@ export const dates = bilingual(
     },
     preview: {
       title: "What would this change?",
-      moves: "Moves from {{from}} to {{to}}",
-      stays: "Stays {{to}}",
+      was: "Instead of {{date}}",
       capped: "The cap holds this date.",
     },
     ladder: {
@@ -115,6 +114,7 @@ export const dates = bilingual(
       chart: "Nominal salary, in thousands of dinars",
       recorded: "Recorded",
       projected: "Projected",
+      unrecorded: "Not recorded",
       today: "Today",
       kinds: {
         appointment: "Appointment",
@@ -243,8 +243,7 @@ export const dates = bilingual(
     },
     preview: {
       title: "ما الذي سيتغيّر؟",
-      moves: "ينتقل الموعد من {{from}} إلى {{to}}",
-      stays: "بلا تغيير: {{to}}",
+      was: "بدلاً من {{date}}",
       capped: "الحد الأقصى يثبّت هذا الموعد.",
     },
     ladder: {
@@ -253,6 +252,7 @@ export const dates = bilingual(
       chart: "الراتب الاسمي بآلاف الدنانير",
       recorded: "مسجَّل",
       projected: "متوقَّع",
+      unrecorded: "غير مسجَّل",
       today: "اليوم",
       kinds: {
         appointment: "التعيين",

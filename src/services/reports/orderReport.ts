@@ -32,21 +32,19 @@ export const orderReport = (
     ...CHANGE_HEADINGS.map((heading) => t(`reports.${heading}`)),
     t("promotion.date"),
   ];
-  const rows = grants.map(
-    ({ profile, record, oldSalary, newSalary }, index) => [
-      index + 1,
-      profile.name,
-      profile.jobTitle,
-      t(`tracks.${record.kind}`),
-      record.fromGrade,
-      record.fromStep,
-      number(oldSalary),
-      record.toGrade,
-      record.toStep,
-      number(newSalary),
-      unbroken(day(record.date)),
-    ],
-  );
+  const rows = grants.map(({ profile, grant, oldSalary }, index) => [
+    index + 1,
+    profile.name,
+    profile.jobTitle,
+    t(`tracks.${grant.kind}`),
+    grant.from.grade,
+    grant.from.step,
+    number(oldSalary),
+    grant.grade,
+    grant.step,
+    number(grant.salary),
+    unbroken(day(grant.date)),
+  ]);
   return {
     subject: "order",
     title: t("reports.order"),

@@ -1,11 +1,7 @@
 import { calculate } from "../../engine/calculate";
 import { countedService } from "../../engine/countedService";
-import {
-  destinationOf,
-  originOf,
-  positionOf,
-  salaryAt,
-} from "../../engine/position";
+import { recordedMoves } from "../../engine/history";
+import { positionOf, salaryAt } from "../../engine/position";
 import { retirementDate } from "../../engine/retirement";
 import { findWarnings } from "../../engine/warnings";
 import { describeItem } from "../../i18n/describeRecords";
@@ -18,7 +14,6 @@ import type { Wording } from "../../i18n/wording";
 import type { CalcResult } from "../../types/calculation";
 import type { Career } from "../../types/career";
 import type { Day } from "../../types/fields";
-import { compareText } from "../../utils/collections";
 import { markup, tableOf, unbroken } from "./html";
 import type { Report } from "./page";
 
@@ -93,18 +88,16 @@ const trackOf = (wording: Wording, career: Career, result: CalcResult) => {
   ];
 };
 
-const historyOf = ({ t, day, position }: Wording, { promotions }: Career) => {
-  if (promotions.length === 0)
+const historyOf = ({ t, day, position }: Wording, career: Career) => {
+  if (career.promotions.length === 0)
     return markup`<p>${t("records.empty.promotions")}</p>`;
-  const rows = [...promotions]
-    .sort((a, b) => compareText(a.date, b.date))
-    .map((record) => [
-      unbroken(day(record.date)),
-      t(`tracks.${record.kind}`),
-      position(originOf(record)),
-      position(destinationOf(record)),
-      record.orderRef,
-    ]);
+  const rows = recordedMoves(career).map(({ record, from, to }) => [
+    unbroken(day(record.date)),
+    t(`tracks.${record.kind}`),
+    position(from),
+    position(to),
+    record.orderRef,
+  ]);
   return tableOf(
     [
       t("promotion.date"),
