@@ -13,7 +13,7 @@ import { IRAQI_RULES } from "../../src/types/ruleSet";
 import { daysBetween, shift, yearOf } from "../../src/utils/days";
 import { type Random, seededRandom } from "./random";
 
-export const RECORDS_PER_CAREER = 40;
+const RECORDS_PER_CAREER = 40;
 
 const GIVEN =
   "زينب فاطمة مريم نور هدى آلاء سارة رقية أحمد علي حسين مصطفى يوسف عمر حيدر مرتضى".split(
@@ -163,4 +163,30 @@ export const sampleCareers = (count: number, today: Day, seed = 2027) => {
   return Array.from({ length: count }, (_, index) =>
     sampleCareer(random, index, today),
   );
+};
+
+/** Careers with ten letters and a penalty in the current cycle, as fresh from JSON as the database gives them. */
+export const busyCareers = (count: number, today: Day, seed: number) => {
+  const random = seededRandom(seed);
+  return Array.from({ length: count }, (_, index): Career => {
+    const lastIncrementDate = shift(today, -7, -random.below(365));
+    const profile = {
+      ...sampleProfile(random, index, today),
+      lastIncrementDate,
+      lastPromotionDate: shift(lastIncrementDate, -12 * random.below(4)),
+    };
+    const penalty = random.pick(["notice", "warning", "reprimand"] as const);
+    const letters = Array.from({ length: 11 }, (__, position) =>
+      sampleLetter(
+        random,
+        profile.id,
+        position === 0 ? penalty : "thanks",
+        shift(lastIncrementDate, 0, 1 + random.below(210)),
+      ),
+    );
+    return {
+      ...startCareer(profile, IRAQI_RULES),
+      ...(JSON.parse(JSON.stringify({ profile, letters })) as Partial<Career>),
+    };
+  });
 };

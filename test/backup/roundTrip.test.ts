@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { dirname } from "node:path";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { nodeDatabase } from "../../dev/node/database";
 import { sampleCareers } from "../../dev/samples/careers";
 import { createBackup } from "../../src/services/backup/create";

@@ -196,13 +196,14 @@ test("the ladder merges one day's increments and leaves out those that add no st
     rungsOf({
       profile,
       periods: [{ effect: "add", appliesTo: "increment", years: 3 }],
-    }).slice(0, 3),
+    }).slice(0, 4),
   ).toEqual([
-    ["appointment", "2014-01-01", 2, 1],
+    ["promotion", "2022-01-01", 1, 1],
+    ["standing", "2025-01-01", 2, 1],
     ["increment", "2025-01-01", 5, 3],
     ["increment", "2026-01-01", 6, 1],
   ]);
   expect(
-    rungsOf({ profile: { ...profile, lastPromotionDate: "2026-06-01" } })[1],
+    rungsOf({ profile: { ...profile, lastPromotionDate: "2026-06-01" } })[2],
   ).toEqual(["increment", "2027-01-01", 3, 1]);
 });

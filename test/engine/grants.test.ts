@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { runCycle } from "../../src/engine/cycle";
 import { removeGrant, saveGrant } from "../../src/engine/grantUndo";
 import { periodsToReach } from "../../src/engine/officeDate";

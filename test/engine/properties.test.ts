@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { calculate, runCycles } from "../../src/engine/calculate";
 import { countedService } from "../../src/engine/countedService";
 import { addGrant } from "../../src/engine/grant";

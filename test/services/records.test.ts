@@ -138,13 +138,31 @@ describe("bulk actions", () => {
       expect(await listOrders(context)).toEqual([{ ...order, grants: 2 }]);
       expect(await loadOrder(context, order)).toMatchObject(
         dates.map((date) => ({
-          record: { date },
+          grant: { date, salary: 263_000 },
           oldSalary: 260_000,
-          newSalary: 263_000,
         })),
       );
     },
   );
+
+  test("an increment from before the last promotion is printed without a new step", async () => {
+    const context = await storeWith([
+      careerOf({
+        id: "a",
+        profile: {
+          lastIncrementDate: "2025-01-01",
+          lastPromotionDate: "2026-06-01",
+        },
+      }),
+    ]);
+    await recordOrder(context, increments.slice(0, 1), {
+      ...order,
+      effectiveDate: null,
+    });
+    expect(await loadOrder(context, order)).toMatchObject([
+      { grant: { step: 1, salary: 260_000 } },
+    ]);
+  });
 
   test("a letter skips anyone appointed after it", async () => {
     const change = await addLetterToAll(

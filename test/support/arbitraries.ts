@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { LETTER_KINDS, USUAL_MONTHS } from "../../src/types/letter";
 import {
   PERIOD_EFFECTS,
