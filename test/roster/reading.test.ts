@@ -132,6 +132,17 @@ test.each([
   ]);
 });
 
+test("a month-first column beside a day-first one is not read day first", async () => {
+  const plan = await planOf(
+    await storeWith(),
+    `${HEADER},Last promotion date\nA,7,1,01/10/2001,26/09/2024\nB,7,1,03/28/2009,20/03/2023`,
+  );
+  expect(plan).toMatchObject({
+    dateOrder: "mixed",
+    problems: [{ row: 2, fault: "ambiguousDate" }],
+  });
+});
+
 test("the roster's sheet is found, the first day of work is preferred, and formatted zeros are kept", async () => {
   const workbook = await workbookOf({
     غلاف: [

@@ -123,17 +123,29 @@ export const readDate = (cell: Cell, order: FileDateOrder): Reading<Day> => {
   );
 };
 
-/** Day first, unless the dates that can be read only one way say otherwise. */
-export const proveDateOrder = (cells: Cell[]): FileDateOrder => {
-  let dayFirst = 0;
-  let monthFirst = 0;
-  for (const cell of new Set(cells)) {
-    if (typeof cell !== "string") continue;
+/** How many of a column's dates can be read only day first, and only month first. */
+const evidenceIn = (column: Cell[]) => {
+  const evidence = { dayFirst: 0, monthFirst: 0 };
+  for (const cell of new Set(
+    column.filter((value) => typeof value === "string"),
+  )) {
     const asDayFirst = parseDay(cell, "dayFirst");
     const asMonthFirst = parseDay(cell, "monthFirst");
-    if (asDayFirst && !asMonthFirst) dayFirst += 1;
-    if (asMonthFirst && !asDayFirst) monthFirst += 1;
+    if (asDayFirst && !asMonthFirst) evidence.dayFirst += 1;
+    if (asMonthFirst && !asDayFirst) evidence.monthFirst += 1;
   }
-  if (monthFirst === 0 || dayFirst > monthFirst) return "dayFirst";
-  return dayFirst === 0 ? "monthFirst" : "mixed";
+  return evidence;
+};
+
+/** Day first, unless the file says otherwise. Columns are weighed apart, since one may come from another system. */
+export const proveDateOrder = (columns: Cell[][]): FileDateOrder => {
+  const evidence = columns.map(evidenceIn);
+  // A rare month-first date among day-first ones is a slip, and becomes a problem on its own row.
+  const onlySlips = evidence.every(
+    ({ dayFirst, monthFirst }) =>
+      monthFirst === 0 ||
+      (dayFirst > monthFirst && monthFirst <= Math.ceil(dayFirst / 20)),
+  );
+  if (onlySlips) return "dayFirst";
+  return evidence.some(({ dayFirst }) => dayFirst > 0) ? "mixed" : "monthFirst";
 };

@@ -17,7 +17,12 @@ import { readLetterSheet } from "./letterSheet";
 import { matchRows } from "./matching";
 import { unsettledFields } from "./open";
 import { planIfUnchanged, type PlannedRow, rowPlanner } from "./planRow";
-import { dateCells, employeeRows, rosterReader, type RosterRow } from "./rows";
+import {
+  dateColumns,
+  employeeRows,
+  rosterReader,
+  type RosterRow,
+} from "./rows";
 import { cellAt, problemAt, rowNumbers } from "./table";
 
 const ROWS_PER_SLICE = 250;
@@ -54,7 +59,7 @@ const readRows = async (
     : [];
   const dateOrder =
     choices.dateOrder ??
-    proveDateOrder([...dateCells(choices.table, numbers), ...letterDates]);
+    proveDateOrder([...dateColumns(choices.table, numbers), letterDates]);
   const problems: RosterProblem[] = [];
   const rows: RosterRow[] = [];
   const read = rosterReader(choices.table, dateOrder, problems);

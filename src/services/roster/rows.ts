@@ -133,14 +133,10 @@ export const employeeRows = (table: SheetTable<RosterField>) => {
   return rows;
 };
 
-export const dateCells = (table: SheetTable<RosterField>, rows: number[]) =>
+export const dateColumns = (table: SheetTable<RosterField>, rows: number[]) =>
   ROSTER_FIELDS.filter(
     (field) => READERS[field] === readDate && table.columns[field] !== null,
-  ).flatMap((field) =>
-    rows
-      .map((row) => cellAt(table, row, field))
-      .filter((cell) => typeof cell === "string"),
-  );
+  ).map((field) => rows.map((row) => cellAt(table, row, field)));
 
 /** Makes a reader of employee rows that remembers the numbers it has seen. */
 export const rosterReader = (
