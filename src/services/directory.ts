@@ -2,7 +2,6 @@ import { hasRetired } from "../engine/retirement";
 import type { Day } from "../types/fields";
 import { compareText } from "../utils/collections";
 import type { Context } from "./context";
-import { countRows } from "./database/rows";
 import { selectMatchingIds } from "./database/search";
 import type { Overview, Summary } from "./dueIndex";
 
@@ -14,13 +13,8 @@ export const searchProfiles = async (
   { db, index }: Context,
   query: string,
   limit: number,
-) => {
-  const { ids, total } = await db.read(async (sql) => ({
-    ids: await selectMatchingIds(sql, query, limit),
-    total: await countRows(sql, "profiles"),
-  }));
-  return { rows: await index.summaries(ids), total };
-};
+) =>
+  index.summaries(await db.read((sql) => selectMatchingIds(sql, query, limit)));
 
 /** Everyone by their next date, with the retired and the blocked last. */
 export const sortByNextDate = ({ byName }: Overview, today: Day): Summary[] =>

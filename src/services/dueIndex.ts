@@ -87,8 +87,9 @@ export const createDueIndex = (db: Database): DueIndex => {
   const summaries = (ids: readonly string[]) =>
     db.read(async (sql) => {
       const missing = ids.filter((id) => !known.has(id));
+      // The profile holds all that a date needs of past grants.
       if (missing.length > 0)
-        for (const career of await selectCareers(sql, missing))
+        for (const career of await selectCareers(sql, missing, "promotions"))
           known.set(career.profile.id, summarise(career));
       return ids.flatMap((id) => known.get(id) ?? []);
     });
@@ -99,9 +100,14 @@ export const createDueIndex = (db: Database): DueIndex => {
       const pace = startPacing();
       while (!overview) {
         const startedAt = commits;
-        const ids = await db.read((sql) => selectMatchingIds(sql, ""));
+        // In stored order, in which their records lie together on disk.
+        const stored = await db.read((sql) =>
+          sql.json<string[]>(
+            "SELECT json_group_array(id ORDER BY rowid) FROM profiles",
+          ),
+        );
         const chunks = chunked(
-          ids.filter((id) => !known.has(id)),
+          stored.filter((id) => !known.has(id)),
           CAREERS_PER_CALL,
         );
         for (const [done, chunk] of chunks.entries()) {
@@ -111,6 +117,7 @@ export const createDueIndex = (db: Database): DueIndex => {
           onProgress?.((done + 1) / chunks.length);
           await pace();
         }
+        const ids = await db.read((sql) => selectMatchingIds(sql, ""));
         if (commits !== startedAt) continue;
         const byName = ids.flatMap((id) => known.get(id) ?? []);
         overview ??= {

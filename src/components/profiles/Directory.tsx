@@ -28,6 +28,7 @@ export const Directory = () => {
   const openProfile = useOpenProfile();
   const selection = useSelection();
   const {
+    count,
     page,
     overview,
     rows,
@@ -40,9 +41,11 @@ export const Directory = () => {
   } = useDirectory();
   const add = () => navigation.navigate("profile-edit", {});
 
-  if (!page.data)
-    return <PendingScreen title={t("lists.profiles")} queries={[page]} />;
-  const { total } = page.data;
+  const total = count.data;
+  if (!page.data || total === undefined)
+    return (
+      <PendingScreen title={t("lists.profiles")} queries={[count, page]} />
+    );
   if (total === 0)
     return (
       <Screen title={t("lists.profiles")} subtitle={t("app.tagline")}>

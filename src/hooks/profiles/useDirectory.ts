@@ -5,6 +5,7 @@ import {
   searchProfiles,
   sortByNextDate,
 } from "../../services/directory";
+import { countProfiles } from "../../services/profiles";
 import { useToday } from "../useApp";
 import { useQuery } from "../useQuery";
 import { useOverview } from "./useOverview";
@@ -21,8 +22,9 @@ export const useDirectory = () => {
   const [sort, setSort] = useState<"name" | "date">("name");
   const [painted, setPainted] = useState(false);
 
+  const count = useQuery(countProfiles);
   const page = useQuery(searchProfiles, query, limit);
-  const overview = useOverview(painted && (page.data?.total ?? 0) > 1);
+  const overview = useOverview(painted && (count.data ?? 0) > 1);
   const matching = useQuery(idsIfWanted, sort === "date" ? query : null).data;
 
   const sortable = sort === "date" ? overview.data : undefined;
@@ -30,7 +32,7 @@ export const useDirectory = () => {
     () => sortable && sortByNextDate(sortable, today),
     [sortable, today],
   );
-  const byName = page.data?.rows;
+  const byName = page.data;
   const rows = useMemo(
     () =>
       byDate && matching
@@ -40,6 +42,7 @@ export const useDirectory = () => {
   );
 
   return {
+    count,
     page,
     overview,
     rows,

@@ -64,7 +64,7 @@ const listsOf = (file: Record<string, unknown>) =>
     ] as const;
   });
 
-/** Checks every record and every link, stopping at the first bad one. Rows are replaced in place to save memory. */
+/** Checks every record and every link, stopping at the first bad one. Rows are completed in place to save memory. */
 export const checkLists = async (
   file: Record<string, unknown>,
   onProgress?: Progress,
@@ -103,7 +103,7 @@ export const checkLists = async (
       const reason = ids.has(row.id) ? "repeatedId" : brokenLink(row);
       if (reason) throw damaged(reason, list, index, row);
       ids.add(row.id);
-      rows[index] = row;
+      Object.assign(rows[index] as object, row);
       if (++checked % ROWS_PER_SLICE === 0) {
         onProgress?.(checked / total);
         await pace();

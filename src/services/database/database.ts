@@ -46,8 +46,9 @@ const connect = async (
   try {
     connection = await file.open();
     await prepare?.(connection);
+    // Temporary tables stay in memory, so that no copy of the data lands outside the database file.
     await connection.execAsync(
-      "PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000",
+      "PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000",
     );
     return behindQueue(connection, await inspectTables(connection));
   } catch (error) {

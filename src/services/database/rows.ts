@@ -52,16 +52,19 @@ export const upsertRows = async <L extends List>(
   const updates = columns
     .filter((name) => name !== "id")
     .map((name) => `${name} = excluded.${name}`);
+  // Materialised, or json_each would render each row again for every column.
   const statement = `
+    WITH j AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
     INSERT INTO ${list} (${columns.join(", ")})
-    SELECT ${columns.map((name) => `j.value ->> '$.${name}'`).join(", ")} FROM json_each(?) j WHERE true
+    SELECT ${columns.map((_, index) => `j.value ->> '$[${index}]'`).join(", ")} FROM j WHERE true
     ON CONFLICT (id) DO UPDATE SET ${updates.join(", ")}`;
   for (const chunk of chunked(rows, ROWS_PER_CALL)) {
+    const records: Record<string, unknown>[] =
+      list === "profiles" ? (chunk as Profile[]).map(withSearchKey) : chunk;
+    // As arrays, which halves the text that SQLite has to parse.
     await sql.run(
       statement,
-      toJsonParam(
-        list === "profiles" ? (chunk as Profile[]).map(withSearchKey) : chunk,
-      ),
+      toJsonParam(records.map((record) => columns.map((name) => record[name]))),
     );
     await afterChunk?.(chunk.length);
   }

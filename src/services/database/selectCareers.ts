@@ -24,10 +24,12 @@ const filterOf = (list: List) => {
 export const selectCareers = async (
   sql: Sql,
   ids: readonly string[],
+  /** A list that the caller has no use for, and gets empty. */
+  unwanted?: RecordList,
 ): Promise<Career[]> => {
   const parts = LISTS.map(
     (list) =>
-      `'"${list}":' || (SELECT json_group_array(${sql.table(list).asJson}) FROM ${list} WHERE ${filterOf(list)})`,
+      `'"${list}":' || (SELECT json_group_array(${sql.table(list).asJson}) FROM ${list} WHERE ${list === unwanted ? "false" : filterOf(list)})`,
   );
   const lists = await sql.json<Lists>(
     `SELECT '{' || ${parts.join(" || ',' || ")} || '}'`,
