@@ -26,6 +26,14 @@ export interface Worksheet {
 /** The writer counts days in UTC, which is how `Date` reads a bare day. */
 export const dateCell = (day: Day | null) => (day ? new Date(day) : null);
 
+/** Formatted as text, so that a spreadsheet keeps its leading zeros when it is typed or edited. */
+export const employeeNumberCell = (number: string | null): Cell => ({
+  type: String,
+  value: number ?? undefined,
+  format: "@",
+  align: "center",
+});
+
 export const shareWorkbook = (
   host: Host,
   { rtl, dateFormat }: Wording,

@@ -58,7 +58,7 @@ const trackOf = (wording: Wording, career: Career, result: CalcResult) => {
     );
     return [
       index + 1,
-      markup`${title} <span class="aside">${detail}</span>`,
+      markup`${title} · <span class="aside">${detail}</span>`,
       change,
       unbroken(day(step.date)),
     ];

@@ -9,7 +9,11 @@ import {
 } from "../../types/roster";
 import type { Context } from "../context";
 import { dueDateOf, type Summary } from "../dueIndex";
-import { dateCell, shareWorkbook } from "../reports/spreadsheet";
+import {
+  dateCell,
+  employeeNumberCell,
+  shareWorkbook,
+} from "../reports/spreadsheet";
 
 const WIDE: readonly SheetField[] = ["name", "employer", "letterKind"];
 /** Rows of the template whose number cell is formatted as text, to keep leading zeros. */
@@ -37,6 +41,8 @@ const cellOf = (
     case "lastPromotionDate":
     case "birthDate":
       return dateCell(summary.profile[field]);
+    case "employeeNumber":
+      return employeeNumberCell(summary.profile.employeeNumber);
     default:
       return summary.profile[field];
   }
@@ -63,7 +69,7 @@ export const exportRosterTemplate = ({ host }: Context, wording: Wording) => {
   const { t, list } = wording;
   const blankSheet = (name: string, fields: readonly SheetField[]) => {
     const row = fields.map((field): Cell =>
-      field === "employeeNumber" ? { type: String, format: "@" } : null,
+      field === "employeeNumber" ? employeeNumberCell(null) : null,
     );
     return {
       name,
