@@ -30,6 +30,10 @@ const stepsFor = (app: Driver, look: Look) => {
     switchTo: async (number: string) => {
       await app.openProfiles();
       await app.page.getByRole("searchbox").fill(number);
+      await app.page
+        .getByRole("button", { name: /\d{6}/ })
+        .nth(1)
+        .waitFor({ state: "hidden" });
       await app.page.getByRole("button", { name: number }).click();
     },
   };

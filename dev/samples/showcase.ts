@@ -14,7 +14,7 @@ import { seededRandom } from "./random";
 export const SHOWCASE_NOW = "2027-01-07T09:00:00.000Z";
 
 const day = (text: string) => daySchema.parse(text);
-export const SHOWCASE_TODAY = day(SHOWCASE_NOW.slice(0, 10));
+const SHOWCASE_TODAY = day(SHOWCASE_NOW.slice(0, 10));
 
 const LETTERS: [LetterKind, string][] = [
   ["thanks", "2024-03-10"],

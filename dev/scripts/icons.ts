@@ -1,15 +1,13 @@
-// Draws the app's icons in assets/: three rising steps, and a dot on its way up.
+// Draws the app's icons in assets/: a ladder whose rungs are the chevrons of rank.
 import { chromium } from "@playwright/test";
 import { PALETTES } from "../../src/theme/tokens";
 import { chromiumOptions } from "../node/preview";
 
 const { accentFill, onAccent } = PALETTES.light;
 
-// The steps rise to the left, as Arabic reads.
 const mark = (scale: number) => `
-  <g transform="translate(50 50) scale(${scale}) translate(-50 -50)" fill="${onAccent}">
-    <path d="M78 74H60V56H42V38H22" fill="none" stroke="${onAccent}" stroke-width="9" stroke-linecap="round" stroke-linejoin="round"/>
-    <circle cx="29" cy="23" r="6.5"/>
+  <g transform="translate(50 50) scale(${scale}) translate(-50 -50)">
+    <path d="M31 22V80M69 22V80M31 35L50 25L69 35M31 52L50 42L69 52M31 69L50 59L69 69" fill="none" stroke="${onAccent}" stroke-width="7" stroke-linecap="round" stroke-linejoin="round"/>
   </g>`;
 
 const IMAGES = {

@@ -75,8 +75,7 @@ export const Confirm = ({
 
 const useStyles = styleHook(() => ({
   dialog: {
-    width: "88%",
-    maxWidth: 420,
+    width: 300,
     alignSelf: "center",
     borderRadius: RADIUS.card,
   },

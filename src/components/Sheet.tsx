@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import Animated, { SlideInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -23,6 +23,8 @@ export const Sheet = ({ title, onClose, children }: Props) => {
   const styles = useStyles();
   const { t } = useWording();
   const { bottom } = useSafeAreaInsets();
+  // Sized in points, because on iOS Paper wraps its surface in a second view that neither shrinks nor centres.
+  const { width, height } = useWindowDimensions();
   useCoverScreen();
   return (
     <Portal>
@@ -32,14 +34,17 @@ export const Sheet = ({ title, onClose, children }: Props) => {
         onDismiss={onClose}
         overlayAccessibilityLabel={t("common.dismiss")}
         style={styles.anchor}
-        contentContainerStyle={styles.frame}
+        contentContainerStyle={[
+          styles.frame,
+          { width: Math.min(width, COLUMN.maxWidth) },
+        ]}
       >
         <Animated.View
           entering={SlideInDown.duration(200)}
           role="dialog"
           aria-modal
           aria-label={title}
-          style={styles.sheet}
+          style={[styles.sheet, { maxHeight: height * 0.88 }]}
         >
           <View style={styles.header}>
             <Words role="heading" variant="heading" style={styles.title}>
@@ -65,15 +70,14 @@ export const Sheet = ({ title, onClose, children }: Props) => {
 };
 
 const useStyles = styleHook((palette) => ({
-  anchor: { justifyContent: "flex-end", marginBottom: 0, paddingTop: 56 },
+  anchor: { justifyContent: "flex-end", marginBottom: 0 },
   frame: {
-    ...COLUMN,
-    flexShrink: 1,
+    maxWidth: "100%",
+    alignSelf: "center",
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
   sheet: {
-    flexShrink: 1,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
     backgroundColor: palette.card,

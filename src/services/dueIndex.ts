@@ -1,3 +1,4 @@
+import { lastDateOf } from "../engine/baseline";
 import { runCycles } from "../engine/calculate";
 import { retirementDate } from "../engine/retirement";
 import { tracksMissingLastDate } from "../engine/warnings";
@@ -18,7 +19,8 @@ export interface DueEntry {
   track: Track;
   dueDate: Day;
   capped: boolean;
-  /** The date counts from the appointment although the grade or step has moved on. */
+  fromAppointment: boolean;
+  /** The grade or step has moved on, but its last date is empty. */
   missingLastDate: boolean;
 }
 
@@ -63,6 +65,7 @@ const summarise = (career: Career): Summary => {
           track,
           dueDate,
           capped,
+          fromAppointment: !lastDateOf(career, track),
           missingLastDate: missing.includes(track),
         }
       : [];

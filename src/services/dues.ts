@@ -35,6 +35,15 @@ export const windowRange = (
     threeMonths: { from: today, to: shift(today, 3) },
   })[window];
 
+/**
+ * True when a date is probably wrong for want of a last date. A roster's rows never show
+ * a grade that has moved on, so years overdue from the appointment counts as a sign too.
+ */
+export const lacksLastDate = (
+  { missingLastDate, fromAppointment, dueDate }: DueEntry,
+  today: Day,
+) => missingLastDate || (fromAppointment && dueDate < shift(today, -12));
+
 export const listEmployers = ({ byName }: Overview): Employer[] => {
   const employers = new Map<string, Employer>();
   for (const name of new Set(byName.map(({ profile }) => profile.employer))) {

@@ -91,6 +91,5 @@ export const optional = <T extends z.ZodType>(schema: T) =>
 export const orElse = <T>(schema: z.ZodType<T>, fallback: NoInfer<T>) =>
   schema.nullish().transform((value) => value ?? fallback);
 
-export const labelSchema = text(80);
-export const nameSchema = labelSchema.regex(/\S/, fault("required"));
-export const noteSchema = optional(text(500));
+export const nameSchema = text(80).regex(/\S/, fault("required"));
+export const freeText = text(500);

@@ -2,9 +2,8 @@ import { z } from "zod";
 import {
   choice,
   daySchema,
+  freeText,
   idSchema,
-  labelSchema,
-  noteSchema,
   optional,
   orElse,
   wholeNumber,
@@ -41,8 +40,8 @@ export const letterSchema = z.object({
   kind: choice(LETTER_KINDS),
   months: wholeNumber(0, 120),
   annulled: orElse(z.boolean(), false),
-  orderRef: optional(labelSchema),
-  note: noteSchema,
+  orderRef: optional(freeText),
+  note: optional(freeText),
 });
 
 export type Letter = z.infer<typeof letterSchema>;

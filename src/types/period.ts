@@ -3,8 +3,8 @@ import {
   choice,
   daySchema,
   flag,
+  freeText,
   idSchema,
-  noteSchema,
   optional,
   orElse,
   wholeNumber,
@@ -39,8 +39,8 @@ export const periodSchema = z
     countsFrom: optional(daySchema),
     usedForIncrementOn: optional(daySchema),
     usedForPromotionOn: optional(daySchema),
-    legalRef: noteSchema,
-    note: noteSchema,
+    legalRef: optional(freeText),
+    note: optional(freeText),
   })
   .superRefine((period, context) => {
     const { startDate, endDate } = period;

@@ -1,9 +1,9 @@
 import { z } from "zod";
 import {
   daySchema,
+  freeText,
   idSchema,
   instantSchema,
-  labelSchema,
   nameSchema,
   optional,
   orElse,
@@ -27,9 +27,9 @@ export const STANDING_FIELDS = standingSchema.keyof().options;
 export const profileSchema = z.object({
   id: idSchema,
   name: nameSchema,
-  jobTitle: orElse(labelSchema, ""),
-  employer: optional(labelSchema),
-  employeeNumber: optional(labelSchema),
+  jobTitle: orElse(freeText, ""),
+  employer: optional(freeText),
+  employeeNumber: optional(freeText),
   birthDate: optional(daySchema),
   appointmentDate: daySchema,
   startGrade: gradeSchema,

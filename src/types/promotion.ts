@@ -3,9 +3,8 @@ import {
   choice,
   daySchema,
   flag,
+  freeText,
   idSchema,
-  labelSchema,
-  noteSchema,
   optional,
 } from "./fields";
 import { standingSchema } from "./profile";
@@ -32,8 +31,8 @@ const undoSchema = z.object({
 /** What saving a record replaced or added, so that deleting it can put it back. */
 export type GrantUndo = z.infer<typeof undoSchema>;
 
-export const orderSchema = z.object({
-  orderRef: optional(labelSchema),
+const orderSchema = z.object({
+  orderRef: optional(freeText),
   orderDate: optional(daySchema),
 });
 
@@ -50,7 +49,7 @@ export const promotionSchema = z
     toGrade: gradeSchema,
     toStep: stepSchema,
     ...orderSchema.shape,
-    note: noteSchema,
+    note: optional(freeText),
     undo: optional(undoSchema),
   })
   .superRefine(({ fromGrade, fromStep, toGrade, toStep }, context) => {

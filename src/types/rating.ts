@@ -3,9 +3,9 @@ import {
   choice,
   daySchema,
   FIRST_YEAR,
+  freeText,
   idSchema,
   LAST_YEAR,
-  noteSchema,
   optional,
   wholeNumber,
 } from "./fields";
@@ -24,7 +24,7 @@ export const ratingSchema = z.object({
   year: wholeNumber(FIRST_YEAR, LAST_YEAR),
   value: choice(RATING_VALUES),
   usedForIncrementOn: optional(daySchema),
-  note: noteSchema,
+  note: optional(freeText),
 });
 
 export type Rating = z.infer<typeof ratingSchema>;

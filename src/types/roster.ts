@@ -1,6 +1,7 @@
 import type { DateOrder } from "./fields";
 
-export const ROSTER_FIELDS = [
+/** The columns that are stored on a profile as they are. */
+export const PROFILE_FIELDS = [
   "name",
   "employeeNumber",
   "jobTitle",
@@ -13,6 +14,10 @@ export const ROSTER_FIELDS = [
   "birthDate",
   "startGrade",
   "startStep",
+] as const;
+
+export const ROSTER_FIELDS = [
+  ...PROFILE_FIELDS,
   "nextIncrementDate",
   "nextPromotionDate",
   "seniorityMonths",

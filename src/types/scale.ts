@@ -43,5 +43,3 @@ export const ENTRY_POINTS = [
   { certificate: "master", grade: 6, step: 3 },
   { certificate: "doctorate", grade: 5, step: 3 },
 ] as const;
-
-export type Certificate = (typeof ENTRY_POINTS)[number]["certificate"];

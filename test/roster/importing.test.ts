@@ -116,6 +116,17 @@ test("an old roster does not move a profile back behind a grant recorded since",
   });
 });
 
+test.each([
+  ["noLastDates", "Huda,7,7,2,2020-03-01,,"],
+  ["staleLastDates", ROW.replace("7,2", "7,3")],
+  ["futureLastDate", ROW.replace("2026-01-01", "2027-06-01")],
+])("a row is flagged %s", async (flag, row) => {
+  expect(
+    (await importAll(await storeWith([zainab()]), `${HEADER}\n${row}`)).rows[0]
+      .flags,
+  ).toEqual([flag]);
+});
+
 test("a later last date uses up the periods that counted", async () => {
   const context = await storeWith([
     zainab({ periods: [{ effect: "add", months: 2 }] }),

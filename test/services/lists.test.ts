@@ -3,7 +3,12 @@ import {
   searchProfiles,
   sortByNextDate,
 } from "../../src/services/directory";
-import { listDues, listEmployers, windowRange } from "../../src/services/dues";
+import {
+  lacksLastDate,
+  listDues,
+  listEmployers,
+  windowRange,
+} from "../../src/services/dues";
 import { saveProfile } from "../../src/services/profiles";
 import { saveRuleSet } from "../../src/services/ruleSets";
 import { IRAQI_RULES } from "../../src/types/ruleSet";
@@ -88,6 +93,19 @@ test.each([
     ),
   ).toEqual([serving, retired]);
 });
+
+test.each([
+  ["2010-01-01", true],
+  ["2025-12-01", false],
+])(
+  "an increment counted from an appointment on %s is marked: %p",
+  async (appointmentDate, marked) => {
+    const { dues } = await (
+      await storeWith([careerOf({ profile: { appointmentDate } })])
+    ).index.overview();
+    expect(lacksLastDate(dues[0], TODAY)).toBe(marked);
+  },
+);
 
 test("two spellings of an employer are one filter", async () => {
   const overview = await (await storeWith(staff)).index.overview();

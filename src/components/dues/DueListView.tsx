@@ -58,7 +58,7 @@ export const DueListView = ({ overview, initialWindow }: Props) => {
     icon: "grid-outline",
     tone: "good",
     title: t("reports.to.excel"),
-    onPress: () => run(() => exportDueList(host, wording, dues)),
+    onPress: () => run(() => exportDueList(host, wording, dues, today)),
   } as const;
 
   // A ticked row that the new filter hides would otherwise go into the order unseen.

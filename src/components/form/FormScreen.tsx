@@ -14,7 +14,7 @@ import { Confirm } from "../Confirm";
 import { Notice } from "../Notice";
 import { Screen, ScreenBody } from "../Screen";
 
-export interface Removal {
+interface Removal {
   label: string;
   /** Asked first, where deleting cannot be undone. */
   confirm?: { title: string; message: string };

@@ -61,6 +61,7 @@ export const Input = ({
   const [focused, setFocused] = useState(false);
   return (
     <View
+      collapsable={false}
       style={[
         styles.box,
         focused && styles.focused,

@@ -23,6 +23,7 @@ export const SearchBox = ({ label, value, onChange }: Props) => {
       value={value}
       onChangeText={onChange}
       enterKeyHint="search"
+      maxFontSizeMultiplier={1.4}
       trailing={
         value ? (
           <InputButton

@@ -4,6 +4,7 @@ import type { Selection } from "../../hooks/profiles/useSelection";
 import { useToday } from "../../hooks/useApp";
 import { useWording } from "../../hooks/useWording";
 import type { DueEntry } from "../../services/dueIndex";
+import { lacksLastDate } from "../../services/dues";
 import type { Profile } from "../../types/profile";
 import type { Picked } from "../../types/routes";
 import { Initials } from "../Initials";
@@ -42,7 +43,7 @@ export const EmployeeRow = ({
           tone: STATUS_TONES[status],
         },
   ];
-  if (due?.missingLastDate)
+  if (due && lacksLastDate(due, today))
     pills.push({ label: t("dues.noLastDate"), tone: "caution" });
   const toggle = () => selection.toggle(pick);
   return (

@@ -47,6 +47,7 @@ export const roster = bilingual(
       noRows: "No rows here",
       flags: {
         noLastDates: "A last date is missing",
+        staleLastDates: "The grade or step moved on, but its last date did not",
         futureLastDate: "A last date is in the future",
         outdated:
           "Older than a recorded grant: grade, step and last dates stay",
@@ -112,6 +113,7 @@ export const roster = bilingual(
       noRows: "لا توجد صفوف هنا",
       flags: {
         noLastDates: "ينقصه تاريخ آخر علاوة أو ترفيع",
+        staleLastDates: "تغيّرت الدرجة أو المرحلة ولم يتغيّر تاريخها",
         futureLastDate: "آخر علاوة أو ترفيع في المستقبل",
         outdated: "أقدم من منح مسجَّل: تبقى الدرجة والمرحلة وتاريخاهما",
       },

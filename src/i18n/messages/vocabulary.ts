@@ -31,7 +31,7 @@ export const vocabulary = bilingual(
       undo: "Undo",
     },
     form: {
-      datePlaceholder: "day/month/year",
+      datePlaceholder: "day-month-year",
       pickDate: "Calendar for {{label}}",
       discardTitle: "Discard your changes?",
       discardMessage: "What you typed here has not been saved.",
@@ -167,7 +167,7 @@ export const vocabulary = bilingual(
       undo: "تراجع",
     },
     form: {
-      datePlaceholder: "يوم/شهر/سنة",
+      datePlaceholder: "يوم-شهر-سنة",
       pickDate: "تقويم {{label}}",
       discardTitle: "الخروج دون حفظ؟",
       discardMessage: "ما كُتب هنا لم يُحفظ بعد.",

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { instantSchema, labelSchema } from "../../types/fields";
+import { freeText, instantSchema } from "../../types/fields";
 import type { ReadableFile } from "../../types/platform";
 import { Refusal } from "../../types/refusal";
 import { settingsSchema } from "../../types/settings";
@@ -14,7 +14,7 @@ const headSchema = z.looseObject({
   format: z.literal(BACKUP_FORMAT),
   schemaVersion: z.int().min(1),
   // These two only fill the preview, so they are no reason to refuse someone's data.
-  appVersion: labelSchema.nullable().catch(null),
+  appVersion: freeText.nullable().catch(null),
   exportedAt: instantSchema.nullable().catch(null),
 });
 

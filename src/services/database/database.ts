@@ -7,7 +7,7 @@ import { inspectTables, type Sql } from "./tables";
 import { inTransaction } from "./transaction";
 
 /** The profiles whose dates a commit may have changed. */
-export type Touched = readonly string[] | "all";
+type Touched = readonly string[] | "all";
 
 /** One connection behind a queue: a job sees no other job's half-done work. */
 export interface Database {

@@ -2,7 +2,7 @@ import type { Wording } from "../../i18n/wording";
 import type { Day } from "../../types/fields";
 import type { Host } from "../../types/platform";
 import type { DueEntry } from "../dueIndex";
-import type { DueList } from "../dues";
+import { type DueList, lacksLastDate } from "../dues";
 import { markup, tableOf, unbroken } from "./html";
 import type { Report } from "./page";
 import { dateCell, shareWorkbook } from "./spreadsheet";
@@ -23,24 +23,28 @@ const columnsOf = ({ t }: Wording) => [
 const rowsOf = <D>(
   { t }: Wording,
   entries: DueEntry[],
+  today: Day,
   dateOf: (day: Day) => D,
 ) =>
-  entries.map(({ profile, track, dueDate, capped, missingLastDate }, index) => [
-    index + 1,
-    profile.name,
-    profile.employeeNumber,
-    profile.jobTitle,
-    profile.employer,
-    profile.currentGrade,
-    profile.currentStep,
-    t(`tracks.${track}`),
-    dateOf(dueDate),
-    missingLastDate
-      ? t("dues.noLastDate")
-      : capped
-        ? t("statuses.capped")
-        : null,
-  ]);
+  entries.map((due, index) => {
+    const { profile, track, dueDate, capped } = due;
+    return [
+      index + 1,
+      profile.name,
+      profile.employeeNumber,
+      profile.jobTitle,
+      profile.employer,
+      profile.currentGrade,
+      profile.currentStep,
+      t(`tracks.${track}`),
+      dateOf(dueDate),
+      lacksLastDate(due, today)
+        ? t("dues.noLastDate")
+        : capped
+          ? t("statuses.capped")
+          : null,
+    ];
+  });
 
 /** `filter` says in words what the list was narrowed to. */
 export const dueListReport = (
@@ -53,7 +57,7 @@ export const dueListReport = (
   const table = (entries: DueEntry[]) =>
     tableOf(
       columnsOf(wording).map(({ heading }) => heading),
-      rowsOf(wording, entries, (date) => unbroken(day(date))),
+      rowsOf(wording, entries, today, (date) => unbroken(day(date))),
     );
   return {
     subject: "due",
@@ -71,11 +75,12 @@ export const exportDueList = (
   host: Host,
   wording: Wording,
   { serving, retired }: DueList,
+  today: Day,
 ) => {
   const sheet = (name: string, entries: DueEntry[]) => ({
     name,
     columns: columnsOf(wording),
-    rows: rowsOf(wording, entries, dateCell),
+    rows: rowsOf(wording, entries, today, dateCell),
   });
   const apart =
     retired.length > 0 ? [sheet(wording.t("dues.retired"), retired)] : [];

@@ -5,28 +5,14 @@ import {
   type Profile,
   STANDING_FIELDS,
 } from "../../types/profile";
+import { PROFILE_FIELDS } from "../../types/roster";
 import { STEPS_IN_SCALE } from "../../types/scale";
 import { tidyText, westernDigits } from "../../utils/arabic";
 import type { RosterRow } from "./rows";
 
 type RowValues = RosterRow["values"];
 
-const PROFILE_FIELDS = [
-  "name",
-  "employeeNumber",
-  "jobTitle",
-  "employer",
-  "currentGrade",
-  "currentStep",
-  "appointmentDate",
-  "lastIncrementDate",
-  "lastPromotionDate",
-  "birthDate",
-  "startGrade",
-  "startStep",
-] as const;
-
-export type ProfileField = (typeof PROFILE_FIELDS)[number];
+type ProfileField = (typeof PROFILE_FIELDS)[number];
 
 /** Without a starting grade and step, the current ones stand in. */
 export const newProfile = (

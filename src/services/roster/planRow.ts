@@ -1,5 +1,6 @@
 import { reviseProfile, startCareer } from "../../engine/revision";
 import { profileEntry } from "../../engine/entryRules";
+import { isBehind, positionOf } from "../../engine/position";
 import type { Career } from "../../types/career";
 import type { Day } from "../../types/fields";
 import type { Letter } from "../../types/letter";
@@ -18,7 +19,7 @@ import { withNewLetters } from "./letterSheet";
 import { changedFields, mergeRow, newProfile } from "./merge";
 import type { RosterRow } from "./rows";
 
-export type RowFlag = "noLastDates" | "futureLastDate" | "outdated";
+type RowFlag = "noLastDates" | "staleLastDates" | "futureLastDate" | "outdated";
 
 export interface PlannedRow {
   row: number;
@@ -29,8 +30,18 @@ export interface PlannedRow {
   disagreements: Disagreement[];
 }
 
-const flagsOf = (profile: Profile, today: Day) => {
-  const flags: RowFlag[] = [];
+/** The grade or step has moved while both last dates stand still, so the same grant would fall due again. */
+const hasStaleDates = (profile: Profile, stored: Profile) =>
+  isBehind(positionOf(stored), positionOf(profile)) &&
+  TRACKS.every(
+    (track) =>
+      profile[LAST_DATE_FIELD[track]] === stored[LAST_DATE_FIELD[track]],
+  );
+
+const flagsOf = (profile: Profile, today: Day, stored = profile) => {
+  const flags: RowFlag[] = hasStaleDates(profile, stored)
+    ? ["staleLastDates"]
+    : [];
   if (!profile.lastIncrementDate || !profile.lastPromotionDate)
     flags.push("noLastDates");
   if (
@@ -117,7 +128,7 @@ export const rowPlanner = ({
       row,
       profile: after.profile,
       change: { before, after },
-      flags: outdated ? ["outdated"] : flagsOf(profile, today),
+      flags: outdated ? ["outdated"] : flagsOf(profile, today, before?.profile),
       // An outdated row's next dates belong to a grant that has been recorded since.
       disagreements: outdated
         ? []

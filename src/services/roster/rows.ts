@@ -52,7 +52,7 @@ const READERS = {
 >;
 
 /** The cells of one row that hold a value. */
-export type Values<F extends SheetField> = {
+type Values<F extends SheetField> = {
   [K in F]?: Exclude<ReturnType<(typeof READERS)[K]>, BadCell | null>;
 };
 

@@ -47,9 +47,7 @@ const matchColumns = <F extends SheetField>(
   ) as Columns<F>;
 };
 
-export const matchedCount = <F extends SheetField>({
-  columns,
-}: SheetTable<F>) =>
+const matchedCount = <F extends SheetField>({ columns }: SheetTable<F>) =>
   Object.values(columns).filter((column) => column !== null).length;
 
 export const headerWidth = <F extends SheetField>({
