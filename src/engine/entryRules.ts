@@ -100,6 +100,8 @@ export const promotionEntry = (career: Career, proposed: boolean) =>
       "date",
       "orderDate",
     ]);
+    if (record.kind === "increment" && record.toGrade !== record.fromGrade)
+      flag(context, "toGrade", "incrementChangesGrade");
     if (proposed && record.date < baselineOf(career, record.kind))
       flag(context, "date", "beforeBaseline");
   });

@@ -5,7 +5,7 @@ import { type Letter, LETTER_KINDS, type LetterKind } from "../types/letter";
 import { compareText } from "../utils/collections";
 import { shift } from "../utils/days";
 
-/** Article 21 allows three months a calendar year, earned or as relief. */
+/** Under article 21, three letters of each calendar year count, for seniority or for relief. */
 const YEARLY_LIMIT = 3;
 const LETTERS_TO_CANCEL: Partial<Record<LetterKind, number>> = {
   notice: 1,

@@ -2,10 +2,11 @@ import type { Career } from "../types/career";
 import type { Day } from "../types/fields";
 import type { Order } from "../types/promotion";
 import type { Track } from "../types/scale";
+import { hasCome } from "../utils/days";
 import { baselineOf } from "./baseline";
 import { duesInOrder, type Grant, grantOn } from "./projection";
-import { hasRetired, retirementDate } from "./retirement";
-import { tracksMissingLastDate } from "./warnings";
+import { retirementDate } from "./retirement";
+import { doubtfulTracks } from "./warnings";
 
 export interface OrderTerms extends Order {
   /** Null grants each on its own due date. */
@@ -24,6 +25,7 @@ export const grantUnderOrder = (
   start: Career,
   tracks: readonly Track[],
   { effectiveDate, orderRef, orderDate }: OrderTerms,
+  today: Day,
   newId: () => string,
 ) => {
   const dues = duesInOrder(start).filter(({ kind }) => tracks.includes(kind));
@@ -33,10 +35,10 @@ export const grantUnderOrder = (
   let career = start;
 
   const reasonToLeaveOut = (kind: Track, date: Day): LeftOutReason | null => {
-    if (hasRetired(retirementDate(start), date)) return "retired";
+    if (hasCome(retirementDate(start), date)) return "retired";
     if (baselineOf(career, kind) !== baselineOf(start, kind)) return "replaced";
     if (date < baselineOf(start, kind)) return "beforeBaseline";
-    return !effectiveDate && tracksMissingLastDate(start).includes(kind)
+    return !effectiveDate && doubtfulTracks(start, today).includes(kind)
       ? "missingLastDate"
       : null;
   };

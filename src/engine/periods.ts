@@ -9,6 +9,7 @@ import {
 import type { Track } from "../types/scale";
 import { compareText } from "../utils/collections";
 import {
+  hasCome,
   later,
   negated,
   shift,
@@ -33,9 +34,6 @@ export const lengthOf = ({
     ? spanBetween(startDate, shift(endDate, 0, 1))
     : spanFromDays(spanToDays({ months: years * 12 + months, days }));
 
-export const isUsed = (usedOn: Day | null, baseline: Day) =>
-  usedOn !== null && usedOn <= baseline;
-
 const toItem = (
   career: Career,
   period: ServicePeriod,
@@ -45,7 +43,7 @@ const toItem = (
   let { startDate, countsFrom: date } = period;
   let skip: SkipReason | null = null;
   if (period.effect === "none") skip = "noEffect";
-  else if (isUsed(period[USED_FIELD[track]], baseline)) skip = "used";
+  else if (hasCome(period[USED_FIELD[track]], baseline)) skip = "used";
   else if (
     career.rules.laterEventsWait &&
     period.effect === "subtract" &&

@@ -1,9 +1,14 @@
 import type { Career } from "../types/career";
 import type { Day } from "../types/fields";
 import type { ServicePeriod } from "../types/period";
-import type { Track } from "../types/scale";
-import { shift, spanBetween } from "../utils/days";
+import { LAST_DATE_FIELD } from "../types/profile";
+import type { RuleSet } from "../types/ruleSet";
+import { GRADES, type Track } from "../types/scale";
+import { earlier, later, shift, spanBetween } from "../utils/days";
 import { lastDateOf } from "./baseline";
+import { forGrade } from "./position";
+import { proposeGrant } from "./proposal";
+import { tracksMissingLastDate } from "./warnings";
 
 /** The effect that choosing a type of period selects. */
 export const USUAL_EFFECT: Partial<
@@ -17,6 +22,20 @@ export const USUAL_EFFECT: Partial<
   secondment: "none",
 };
 
+/**
+ * The stamp for a period that some earlier grant counted. It is the earliest day
+ * that this can have been, so that correcting the last date does not undo it.
+ */
+export const countedEarlierOn = (
+  { profile: { appointmentDate } }: Career,
+  endDate: Day | null,
+  lastDate: Day,
+) =>
+  earlier(
+    shift(later(endDate ?? appointmentDate, appointmentDate), 0, 1),
+    lastDate,
+  );
+
 /** A subtracted period that ended before a track's last date is taken to be counted in it. */
 export const presumedUsedOn = (
   career: Career,
@@ -25,8 +44,58 @@ export const presumedUsedOn = (
 ) => {
   const lastDate = lastDateOf(career, track);
   return lastDate && effect === "subtract" && endDate && endDate < lastDate
-    ? lastDate
+    ? countedEarlierOn(career, endDate, lastDate)
     : null;
+};
+
+export const MOVE_FIELDS = [
+  "fromGrade",
+  "fromStep",
+  "toGrade",
+  "toStep",
+] as const;
+
+/** What is known of a typed record's grades and steps. Past history must not be offered as one more grant. */
+export const presumedMove = (
+  career: Career,
+  kind: Track,
+  date: Day,
+): Partial<Record<(typeof MOVE_FIELDS)[number], number>> => {
+  const { currentGrade, currentStep } = career.profile;
+  const last = career.profile[LAST_DATE_FIELD[kind]];
+  if (last ? date > last : !tracksMissingLastDate(career).includes(kind))
+    return proposeGrant(career, kind, date, "");
+  if (last && date < last) return {};
+  if (kind === "promotion")
+    return { fromGrade: currentGrade + 1, toGrade: currentGrade, toStep: 1 };
+  return currentStep > 1
+    ? {
+        fromGrade: currentGrade,
+        fromStep: currentStep - 1,
+        toGrade: currentGrade,
+        toStep: currentStep,
+      }
+    : {};
+};
+
+const yearsSince = (day: Day, today: Day) =>
+  Math.floor(spanBetween(day, today).months / 12);
+
+/** The step of someone promoted on time from `startGrade` to a higher `grade`. */
+export const estimateStep = (
+  rules: RuleSet,
+  appointmentDate: Day,
+  startGrade: number,
+  grade: number,
+  today: Day,
+) => {
+  const yearsBelow = GRADES.filter(
+    (passed) => passed <= startGrade && passed > grade,
+  ).reduce((sum, passed) => sum + forGrade(rules.gradeYears, passed), 0);
+  return Math.min(
+    Math.max(yearsSince(appointmentDate, today) - yearsBelow + 1, 1),
+    forGrade(rules.maxStep, grade),
+  );
 };
 
 interface Known {
@@ -36,7 +105,8 @@ interface Known {
   inStartingGrade: boolean;
 }
 
-const YEARS_TO_FIRST_PROMOTION = 4;
+/** After two promotions' time, a starting grade equal to the current one only stands in for the real one. */
+const YEARS_IN_STARTING_GRADE = 8;
 
 /**
  * Guesses for someone who does not know their last dates: the appointment's
@@ -47,19 +117,17 @@ export const estimateLastDates = (
   known: Known,
   today: Day,
 ): Record<Track, Day | null> => {
-  const { appointmentDate, currentStep, lastIncrementDate } = known;
-  const years = Math.floor(spanBetween(appointmentDate, today).months / 12);
+  const { appointmentDate, currentStep, lastIncrementDate, inStartingGrade } =
+    known;
+  const years = yearsSince(appointmentDate, today);
   const increment = shift(appointmentDate, 12 * years);
   const promotion = shift(
     lastIncrementDate ?? increment,
     12 * (1 - currentStep),
   );
+  const neverPromoted = inStartingGrade && years < YEARS_IN_STARTING_GRADE;
   return {
     increment: increment > appointmentDate ? increment : null,
-    promotion:
-      promotion > appointmentDate &&
-      !(known.inStartingGrade && years < YEARS_TO_FIRST_PROMOTION)
-        ? promotion
-        : null,
+    promotion: promotion > appointmentDate && !neverPromoted ? promotion : null,
   };
 };

@@ -2,11 +2,10 @@ import type { Item } from "../types/calculation";
 import type { Career } from "../types/career";
 import type { Day } from "../types/fields";
 import type { Rating } from "../types/rating";
-import { dayFromParts, yearOf } from "../utils/days";
-import { isUsed } from "./periods";
+import { dayFromParts, hasCome, yearOf } from "../utils/days";
 
 const reasonToSkip = (rating: Rating, baseline: Day) => {
-  if (isUsed(rating.usedForIncrementOn, baseline)) return "used";
+  if (hasCome(rating.usedForIncrementOn, baseline)) return "used";
   return rating.year < yearOf(baseline) ? "spent" : null;
 };
 

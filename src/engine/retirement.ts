@@ -4,6 +4,3 @@ import { shift } from "../utils/days";
 
 export const retirementDate = ({ profile, rules }: Career): Day | null =>
   profile.birthDate && shift(profile.birthDate, 12 * rules.retirementAge);
-
-export const hasRetired = (retiresOn: Day | null, day: Day) =>
-  retiresOn !== null && day >= retiresOn;

@@ -1,10 +1,18 @@
 import type { Career } from "../types/career";
-import { LAST_DATE_FIELD, type Profile } from "../types/profile";
+import type { Day } from "../types/fields";
+import type { Profile } from "../types/profile";
+import type { Stamp } from "../types/promotion";
 import type { RuleSet } from "../types/ruleSet";
-import { TRACKS } from "../types/scale";
+import { type Track, TRACKS } from "../types/scale";
+import { sameData } from "../utils/collections";
+import { hasCome, shift, yearOf } from "../utils/days";
 import { baselineOf } from "./baseline";
 import { runCycle } from "./cycle";
-import { applyStamps, stampsFor } from "./stamps";
+import { isBehind, positionOf } from "./position";
+import { applyStamps, currentStamps, stampsFor } from "./stamps";
+
+/** A last date moved back by less than this, at the same grade and step, is still the same grant. */
+const CORRECTION_MONTHS = 3;
 
 export const startCareer = (profile: Profile, rules: RuleSet): Career => ({
   profile,
@@ -21,6 +29,46 @@ export const underRules = (career: Career, rules: RuleSet): Career => ({
   profile: { ...career.profile, ruleSetId: rules.id },
 });
 
+/** An office cannot have counted a leave or a year that had not begun. */
+const beganAfter = (
+  { servicePeriods, ratings }: Career,
+  { list, recordId }: Stamp,
+  day: Day,
+) =>
+  list === "ratings"
+    ? ratings.some(({ id, year }) => id === recordId && year > yearOf(day))
+    : servicePeriods.some(
+        ({ id, startDate }) => id === recordId && startDate && startDate >= day,
+      );
+
+const stampsAfterMove = (
+  before: Career,
+  after: Career,
+  track: Track,
+): Stamp[] => {
+  const from = baselineOf(before, track);
+  const to = baselineOf(after, track);
+  if (to > from)
+    return stampsFor(runCycle(before, track), to).filter(
+      (stamp) => !beganAfter(before, stamp, to),
+    );
+
+  const corrected =
+    to < from &&
+    to > shift(from, -CORRECTION_MONTHS) &&
+    sameData(positionOf(before.profile), positionOf(after.profile));
+  if (!corrected) return [];
+  const used = runCycle(before, track).skipped.flatMap(
+    ({ item: { list, recordId }, reason }) =>
+      reason === "used" && list !== "letters"
+        ? { list, recordId, track, usedOn: to }
+        : [],
+  );
+  return currentStamps(before, used).flatMap((stamp) =>
+    hasCome(stamp.usedOn, to) ? [] : { ...stamp, usedOn: to },
+  );
+};
+
 /** Takes an edited profile into a career. A last date that moves forward stamps as a grant does. */
 export const reviseProfile = (career: Career, edited: Profile): Career => {
   const { currentGrade, gradeYearsOverride } = career.profile;
@@ -32,28 +80,20 @@ export const reviseProfile = (career: Career, edited: Profile): Career => {
     profile: staleOverride ? { ...edited, gradeYearsOverride: null } : edited,
   };
 
-  const movedOn = TRACKS.some(
-    (track) =>
-      (edited[LAST_DATE_FIELD[track]] ?? "") >
-      (career.profile[LAST_DATE_FIELD[track]] ?? ""),
-  );
-  if (!movedOn) return revised;
-
   // A corrected appointment moves a baseline too, but closes no cycle.
   const before = {
     ...career,
     profile: { ...career.profile, appointmentDate: edited.appointmentDate },
   };
-  const stamps = TRACKS.filter(
-    (track) => baselineOf(revised, track) > baselineOf(before, track),
-  ).flatMap((track) =>
-    stampsFor(runCycle(before, track), baselineOf(revised, track)),
+  const stamps = TRACKS.flatMap((track) =>
+    stampsAfterMove(before, revised, track),
   );
-  // Once the profile is past a recorded grant, deleting that record must not pull it back.
-  const overtaken = career.promotions.some(({ kind, undo }) => {
-    const field = LAST_DATE_FIELD[kind];
-    return undo && (edited[field] ?? "") > (career.profile[field] ?? "");
-  });
+  // After a grant that has no record, deleting an older record must not pull the profile back.
+  const overtaken =
+    isBehind(positionOf(career.profile), positionOf(edited)) &&
+    TRACKS.some(
+      (track) => baselineOf(revised, track) > baselineOf(before, track),
+    );
   return {
     ...applyStamps(revised, stamps),
     promotions: overtaken

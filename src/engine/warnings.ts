@@ -3,9 +3,9 @@ import type { Career } from "../types/career";
 import type { Day } from "../types/fields";
 import type { ServicePeriod } from "../types/period";
 import { LAST_DATE_FIELD } from "../types/profile";
-import { TRACKS } from "../types/scale";
+import { type Track, TRACKS } from "../types/scale";
 import { compareText } from "../utils/collections";
-import { yearOf } from "../utils/days";
+import { hasCome, shift, yearOf } from "../utils/days";
 import { baselineOf, capAfter, isBlocked, lastDateOf } from "./baseline";
 
 /** The first period that starts before an earlier one has ended. */
@@ -75,3 +75,24 @@ export const findWarnings = (career: Career, today: Day): Warning[] => {
   if (hasLapsedCap(career)) warnings.push({ kind: "lapsedCap" });
   return warnings;
 };
+
+/**
+ * The day from which a track's empty last date is more likely unknown than "never".
+ * A roster gives no starting grade, so service that the step cannot account for is a sign too.
+ */
+export const doubtfulFrom = (career: Career, track: Track): Day | null => {
+  const { appointmentDate, currentStep } = career.profile;
+  if (tracksMissingLastDate(career).includes(track)) return appointmentDate;
+  if (lastDateOf(career, track)) return null;
+  const intervals = track === "increment" ? 2 : currentStep + 2;
+  return shift(
+    appointmentDate,
+    intervals * Math.max(career.rules.incrementMonths, 12),
+  );
+};
+
+export const doubtfulTracks = (career: Career, today: Day) =>
+  TRACKS.filter(
+    (track) =>
+      !isBlocked(career, track) && hasCome(doubtfulFrom(career, track), today),
+  );

@@ -27,7 +27,7 @@ export const describePeriod = (
   const length =
     startDate && endDate
       ? t("period.between", { from: day(startDate), to: day(endDate) })
-      : duration(period);
+      : t("period.lasting", { span: duration(period) });
   return {
     title: t(`periodTypes.${period.type}`),
     detail: line(length, excerpt(period.legalRef ?? period.note)),

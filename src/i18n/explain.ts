@@ -99,10 +99,23 @@ export const describeStep = (
   }
 };
 
+/** Of the penalties that stand in a cycle, the oldest of the longest. */
+const longestPenalty = ({ steps, skipped }: Cycle) =>
+  steps
+    .flatMap(({ kind, item }) =>
+      kind === "penalty" &&
+      item &&
+      !skipped.some((entry) => entry.item === item)
+        ? item
+        : [],
+    )
+    .sort((a, b) => b.months - a.months)[0];
+
 /** What a record did, in a few words. */
 export const describeOutcome = (
   wording: Wording,
   career: Career,
+  cycle: Cycle,
   outcome: Outcome,
 ): string => {
   const { t } = wording;
@@ -114,6 +127,10 @@ export const describeOutcome = (
     });
   if (step.kind === "thanks")
     return t("calculation.earned", { span: wording.duration(spanOf(step)) });
+  if (step.kind === "penalty")
+    return longestPenalty(cycle) === item
+      ? wording.change(item)
+      : t("calculation.outweighed");
   return wording.change(spanOf(step));
 };
 

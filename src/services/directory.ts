@@ -1,6 +1,6 @@
-import { hasRetired } from "../engine/retirement";
 import type { Day } from "../types/fields";
 import { compareText } from "../utils/collections";
+import { hasCome } from "../utils/days";
 import type { Context } from "./context";
 import { selectMatchingIds } from "./database/search";
 import type { Overview, Summary } from "./dueIndex";
@@ -21,7 +21,7 @@ export const sortByNextDate = ({ byName }: Overview, today: Day): Summary[] =>
   byName
     .map((summary) => ({
       summary,
-      next: hasRetired(summary.retiresOn, today)
+      next: hasCome(summary.retiresOn, today)
         ? "retired"
         : (summary.dues[0]?.dueDate ?? "never"),
     }))

@@ -1,7 +1,6 @@
-import { lastDateOf } from "../engine/baseline";
 import { runCycles } from "../engine/calculate";
 import { retirementDate } from "../engine/retirement";
-import { tracksMissingLastDate } from "../engine/warnings";
+import { doubtfulFrom } from "../engine/warnings";
 import type { Career } from "../types/career";
 import type { Day } from "../types/fields";
 import type { Profile } from "../types/profile";
@@ -19,9 +18,8 @@ export interface DueEntry {
   track: Track;
   dueDate: Day;
   capped: boolean;
-  fromAppointment: boolean;
-  /** The grade or step has moved on, but its last date is empty. */
-  missingLastDate: boolean;
+  /** From this day the date is probably wrong, for want of a last date. */
+  doubtfulFrom: Day | null;
 }
 
 /** What a list needs to know of a career. */
@@ -55,7 +53,6 @@ const summarise = (career: Career): Summary => {
   const { profile } = career;
   const cycles = runCycles(career);
   const retiresOn = retirementDate(career);
-  const missing = tracksMissingLastDate(career);
   const dues = TRACKS.flatMap((track) => {
     const { dueDate, capped } = cycles[track];
     return dueDate
@@ -65,8 +62,7 @@ const summarise = (career: Career): Summary => {
           track,
           dueDate,
           capped,
-          fromAppointment: !lastDateOf(career, track),
-          missingLastDate: missing.includes(track),
+          doubtfulFrom: doubtfulFrom(career, track),
         }
       : [];
   });

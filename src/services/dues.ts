@@ -1,11 +1,10 @@
-import { hasRetired } from "../engine/retirement";
 import { covers } from "../engine/periods";
 import type { Day } from "../types/fields";
 import type { TrackScope } from "../types/period";
 import type { DueWindow } from "../types/routes";
 import { foldText } from "../utils/arabic";
 import { compareText } from "../utils/collections";
-import { later, monthEnd, monthStart, shift } from "../utils/days";
+import { hasCome, later, monthEnd, monthStart, shift } from "../utils/days";
 import type { DueEntry, Overview } from "./dueIndex";
 
 /** Both ends are included; null leaves that end open. */
@@ -35,14 +34,8 @@ export const windowRange = (
     threeMonths: { from: today, to: shift(today, 3) },
   })[window];
 
-/**
- * True when a date is probably wrong for want of a last date. A roster's rows never show
- * a grade that has moved on, so years overdue from the appointment counts as a sign too.
- */
-export const lacksLastDate = (
-  { missingLastDate, fromAppointment, dueDate }: DueEntry,
-  today: Day,
-) => missingLastDate || (fromAppointment && dueDate < shift(today, -12));
+export const lacksLastDate = ({ doubtfulFrom }: DueEntry, today: Day) =>
+  hasCome(doubtfulFrom, today);
 
 export const listEmployers = ({ byName }: Overview): Employer[] => {
   const employers = new Map<string, Employer>();
@@ -74,7 +67,7 @@ export const listDues = (
       (employer && !employer.spellings.has(due.profile.employer))
     )
       continue;
-    (hasRetired(due.retiresOn, later(today, due.dueDate))
+    (hasCome(due.retiresOn, later(today, due.dueDate))
       ? retired
       : serving
     ).push(due);

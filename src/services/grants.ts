@@ -6,6 +6,7 @@ import type { Day } from "../types/fields";
 import { Refusal } from "../types/refusal";
 import type { Track } from "../types/scale";
 import { groupBy } from "../utils/collections";
+import { localDay } from "../utils/days";
 import { changeCareers, mapCareers } from "./careers";
 import type { Context } from "./context";
 
@@ -16,6 +17,7 @@ export interface Nomination {
 }
 
 const prepareOrder = (
+  { host }: Context,
   nominations: Nomination[],
   terms: OrderTerms,
   newId: () => string,
@@ -26,6 +28,7 @@ const prepareOrder = (
       career,
       byProfile.get(career.profile.id)?.map(({ track }) => track) ?? [],
       terms,
+      localDay(host.now()),
       newId,
     );
   return { ids: [...byProfile.keys()], grant };
@@ -38,6 +41,7 @@ export const previewOrder = async (
   effectiveDate: Day | null,
 ) => {
   const { ids, grant } = prepareOrder(
+    context,
     nominations,
     { effectiveDate, orderRef: null, orderDate: null },
     trialIds(),
@@ -53,13 +57,18 @@ export const recordOrder = async (
   nominations: Nomination[],
   terms: OrderTerms,
 ) => {
-  const { ids, grant } = prepareOrder(nominations, terms, context.host.newId);
+  const { ids, grant } = prepareOrder(
+    context,
+    nominations,
+    terms,
+    context.host.newId,
+  );
   const change = await changeCareers(
     context,
     ids,
     (career) => grant(career).career,
   );
-  if (change.length === 0) throw new Refusal("nothingToGrant");
+  if (change.length === 0) throw new Refusal("everyoneLeftOut");
   return change;
 };
 

@@ -1,14 +1,15 @@
 import type { Letter } from "../types/letter";
+import { Refusal } from "../types/refusal";
 import { changeCareers } from "./careers";
 import type { Context } from "./context";
 
 /** Gives each employee a copy of one letter, except those appointed after its date. */
-export const addLetterToAll = (
+export const addLetterToAll = async (
   context: Context,
   ids: readonly string[],
   letter: Letter,
-) =>
-  changeCareers(context, ids, (career) =>
+) => {
+  const change = await changeCareers(context, ids, (career) =>
     letter.date < career.profile.appointmentDate
       ? career
       : {
@@ -23,3 +24,6 @@ export const addLetterToAll = (
           ],
         },
   );
+  if (change.length === 0) throw new Refusal("everyoneLeftOut");
+  return change;
+};

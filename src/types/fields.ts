@@ -16,6 +16,7 @@ export type FaultCode =
   | "countsFrom"
   | "duplicateYear"
   | "notForward"
+  | "incrementChangesGrade"
   | "beforeBaseline"
   | "notANumber"
   | "garbled"

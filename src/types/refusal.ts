@@ -5,7 +5,7 @@ export type RefusalReason =
   | "gone"
   | "undoStale"
   | "tooManyProfiles"
-  | "nothingToGrant"
+  | "everyoneLeftOut"
   | "ruleSetInUse"
   | "ruleSetBuiltIn"
   | "backupFailed"

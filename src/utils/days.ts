@@ -101,5 +101,9 @@ export const monthStart = (day: Day) =>
 
 export const monthEnd = (day: Day) => shift(monthStart(day), 1, -1);
 
+/** True once `day` has reached `mark`. A null mark never comes. */
+export const hasCome = (mark: Day | null, day: Day) =>
+  mark !== null && mark <= day;
+
 export const later = (a: Day, b: Day) => (a > b ? a : b);
 export const earlier = (a: Day, b: Day) => (a < b ? a : b);

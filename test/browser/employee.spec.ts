@@ -26,7 +26,9 @@ test.describe("in Arabic", () => {
     });
     await app.choose("profile.certificate", "بكالوريوس");
     await expect(app.field("profile.currentGrade")).toHaveValue("7");
-    await app.fill({ "profile.currentGrade": "٥", "profile.currentStep": "٣" });
+    await app.fill({ "profile.currentGrade": "٥" });
+    await expect(app.field("profile.currentStep")).toHaveValue("9");
+    await app.fill({ "profile.currentStep": "٣" });
     for (const label of ["تقدير آخر علاوة", "تقدير آخر ترفيع"])
       await app.text(label).click();
     await app.press("common.save");
@@ -97,6 +99,32 @@ test("a grant uses a period once, a double tap saves once, and deleting puts eve
   await app.press("tracks.increment");
   await app.press("common.delete");
   expect(await backUp(app)).toEqual(before);
+});
+
+test("typing in the last promotion does not promote again, and changing a grant's kind changes its move", async ({
+  app,
+}) => {
+  await addProfile(app, {
+    "profile.currentGrade": "7",
+    "columns.lastIncrementDate": "2026-03-01",
+    "columns.lastPromotionDate": "2024-03-01",
+  });
+  await newRecord(app, "promotions", {
+    "promotion.date": "2024-03-01",
+    "promotion.fromStep": "4",
+  });
+  await app.press("common.save");
+  await expectDue(app, "promotion", "2028-03-01");
+
+  await app.onCard("promotion", "dashboard.recordGranted");
+  await app.press("common.save");
+  await app.tab("records");
+  await app.page.getByRole("button", { name: "2028" }).click();
+  await app.press("tracks.increment");
+  await app.press("common.save");
+  expect((await backUp(app)).profiles).toMatchObject([
+    { currentGrade: 7, currentStep: 4, lastPromotionDate: "2024-03-01" },
+  ]);
 });
 
 test("two quick deletes can both be undone, also after a change of profile", async ({

@@ -1,7 +1,12 @@
 import { calculate } from "../../src/engine/calculate";
 import { buildLadder } from "../../src/engine/ladder";
 import { salaryAfterNext } from "../../src/engine/nextSalary";
-import { estimateLastDates, presumedUsedOn } from "../../src/engine/presets";
+import {
+  estimateLastDates,
+  estimateStep,
+  presumedMove,
+  presumedUsedOn,
+} from "../../src/engine/presets";
 import { findWarnings } from "../../src/engine/warnings";
 import { careerOf, TODAY } from "../support/careers";
 
@@ -174,9 +179,28 @@ test("last dates are estimated from the latest anniversary and the step", () => 
 test("a past leave is presumed counted only on a track whose last date came after it", () => {
   const leave = { effect: "subtract", endDate: "2023-06-30" };
   expect(presumedUsedOn(careerOf({ profile }), leave, "increment")).toBe(
-    "2025-01-01",
+    "2023-07-01",
   );
   expect(presumedUsedOn(careerOf({ profile }), leave, "promotion")).toBeNull();
+});
+
+test("no promotion is estimated for someone still in the starting grade, and a step is estimated from service", () => {
+  const known = {
+    appointmentDate: "2022-09-15",
+    currentStep: 1,
+    lastIncrementDate: null,
+    inStartingGrade: true,
+  };
+  expect(estimateLastDates(known, TODAY).promotion).toBeNull();
+  expect(estimateStep(careerOf().rules, "2012-09-15", 7, 4, TODAY)).toBe(3);
+});
+
+test("a typed record is offered as a further grant only when it is after the last one", () => {
+  const moveOn = (date) =>
+    presumedMove(careerOf({ profile }), "promotion", date);
+  expect(moveOn("2026-01-01")).toMatchObject({ fromGrade: 7, toGrade: 6 });
+  expect(moveOn("2022-01-01")).toEqual({ fromGrade: 8, toGrade: 7, toStep: 1 });
+  expect(moveOn("2018-01-01")).toEqual({});
 });
 
 test("salaries follow the scale", () => {

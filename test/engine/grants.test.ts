@@ -145,6 +145,45 @@ test("moving a last date forward by hand stamps as a grant does", () => {
   ]);
 });
 
+test("a last date entered by hand does not use up a leave that began after it", () => {
+  const career = careerOf({
+    profile,
+    periods: [
+      { effect: "subtract", startDate: "2025-01-01", endDate: "2025-12-31" },
+    ],
+  });
+  expect(
+    due(
+      reviseProfile(career, {
+        ...career.profile,
+        lastPromotionDate: "2023-03-02",
+      }),
+      "promotion",
+    ),
+  ).toBe("2028-03-02");
+});
+
+test.each([
+  [
+    "a corrected last date keeps a period used",
+    { lastIncrementDate: "2025-02-15" },
+    "2026-02-15",
+  ],
+  [
+    "going back a step makes it count again",
+    { lastIncrementDate: "2024-05-01", currentStep: 2 },
+    "2025-03-01",
+  ],
+])("%s", (_, change, expected) => {
+  const career = careerOf({
+    profile,
+    periods: [{ effect: "add", months: 2, usedForIncrementOn: "2025-03-01" }],
+  });
+  expect(due(reviseProfile(career, { ...career.profile, ...change }))).toBe(
+    expected,
+  );
+});
+
 test("deleting a grant that the profile has since passed does not pull the profile back", () => {
   const granted = grant(careerOf({ profile }), "increment", { id: "g" });
   const moved = reviseProfile(granted, {
@@ -153,6 +192,22 @@ test("deleting a grant that the profile has since passed does not pull the profi
     lastIncrementDate: "2027-03-01",
   });
   expect(removeGrant(moved, "g").profile).toEqual(moved.profile);
+});
+
+test("correcting a last date leaves the last-saved grant undoable", () => {
+  const granted = grant(
+    grant(careerOf({ profile }), "increment"),
+    "promotion",
+    { id: "g" },
+  );
+  const corrected = reviseProfile(granted, {
+    ...granted.profile,
+    lastIncrementDate: "2026-03-02",
+  });
+  expect(removeGrant(corrected, "g").profile).toMatchObject({
+    currentGrade: 7,
+    currentStep: 4,
+  });
 });
 
 test("catching up without a promotion keeps the later increments in the old grade", () => {
@@ -173,6 +228,11 @@ test.each([
   ["replaced", { lastIncrementDate: "2026-03-01" }, null],
   ["blocked", { currentStep: 11 }, null],
   ["retired", { birthDate: "1965-01-01" }, null],
+  [
+    "missingLastDate",
+    { lastIncrementDate: null, lastPromotionDate: null },
+    null,
+  ],
   ["beforeBaseline", {}, "2024-01-01"],
   ["missingLastDate", { lastIncrementDate: null, startStep: 1 }, null],
 ])(
@@ -186,6 +246,7 @@ test.each([
       career,
       ["increment", "promotion"],
       { effectiveDate, orderRef: "1", orderDate: TODAY },
+      TODAY,
       newId,
     );
     expect(lines).toContainEqual({ kind: "increment", leftOut });

@@ -118,7 +118,7 @@ test("the built-in rule set is read-only, and one in use cannot be deleted", asy
 
 describe("bulk actions", () => {
   const staff = () => [
-    careerOf({ id: "a" }),
+    careerOf({ id: "a", profile: { lastIncrementDate: "2025-03-01" } }),
     careerOf({ id: "b", profile: { appointmentDate: "2026-01-20" } }),
   ];
   const increments = ["a", "b"].map((profileId) => ({
@@ -128,7 +128,7 @@ describe("bulk actions", () => {
   const order = { orderRef: "12/3", orderDate: TODAY };
 
   test.each([
-    [null, ["2021-03-01", "2027-01-20"]],
+    [null, ["2026-03-01", "2027-01-20"]],
     ["2027-01-01", ["2027-01-01", "2027-01-01"]],
   ])(
     "an order effective on %p can be found again by its number",
@@ -171,6 +171,13 @@ describe("bulk actions", () => {
       withRecords("x").letters[0],
     );
     expect(change.map(({ profileId }) => profileId)).toEqual(["a"]);
+    await expect(
+      addLetterToAll(
+        await storeWith(staff()),
+        ["b"],
+        withRecords("x").letters[0],
+      ),
+    ).rejects.toMatchObject({ reason: "everyoneLeftOut" });
   });
 
   test.each([

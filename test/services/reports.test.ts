@@ -33,7 +33,7 @@ test("a user's text stays text in all three printed documents", async () => {
   const order = { orderRef: MARKUP, orderDate: TODAY };
   await recordOrder(context, [{ profileId: "p", track: "promotion" }], {
     ...order,
-    effectiveDate: null,
+    effectiveDate: "2024-02-01",
   });
 
   for (const report of [

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import type { Selection } from "../../hooks/profiles/useSelection";
 import { useAction } from "../../hooks/useAction";
 import { usePlatform, useRoutes, useServices } from "../../hooks/useApp";
@@ -7,6 +7,7 @@ import { useUndo } from "../../hooks/useUndo";
 import { useWording } from "../../hooks/useWording";
 import { assignRuleSet, deleteProfiles } from "../../services/profiles";
 import { listRuleSets } from "../../services/ruleSets";
+import { clearToasts } from "../../store/toasts";
 import type { RuleSet } from "../../types/ruleSet";
 import { ActionButton } from "../ActionButton";
 import { Confirm } from "../Confirm";
@@ -29,6 +30,8 @@ export const BulkActions = ({
   const ruleSets = useQuery(listRuleSets).data ?? [];
   const [open, setOpen] = useState<"actions" | "rules" | "delete" | null>(null);
   const close = () => setOpen(null);
+  // A toast would lie over this bar, with its Undo where Actions is.
+  useEffect(() => void clearToasts(), []);
   const profileIds = [...new Set(picked.map(({ profileId }) => profileId))];
   const count = t("bulk.selected", { total: number(picked.length) });
 

@@ -25,14 +25,14 @@ export const SelectionBar = ({ selection, everyone, children }: Props) => {
           look="plain"
           label={t("bulk.selectAll")}
           onPress={() =>
-            run(async () => selection.set(await everyone()), "loadFailed")
+            run(async () => selection.add(await everyone()), "loadFailed")
           }
         />
       ) : (
         <ActionButton
           look="plain"
           label={t("bulk.select")}
-          onPress={() => selection.set([])}
+          onPress={() => selection.add([])}
         />
       )}
     </Wrap>

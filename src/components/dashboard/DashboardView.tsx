@@ -1,9 +1,10 @@
 import { calculate } from "../../engine/calculate";
-import { hasRetired, retirementDate } from "../../engine/retirement";
+import { retirementDate } from "../../engine/retirement";
 import { useRoutes, useToday } from "../../hooks/useApp";
 import { useWording } from "../../hooks/useWording";
 import type { Career } from "../../types/career";
 import { TRACKS } from "../../types/scale";
+import { hasCome } from "../../utils/days";
 import { Notice } from "../Notice";
 import { Screen, ScreenBody } from "../Screen";
 import { SquareButton } from "../SquareButton";
@@ -35,7 +36,7 @@ export const DashboardView = ({ career }: { career: Career }) => {
       }
     >
       <ScreenBody>
-        {retiresOn && hasRetired(retiresOn, today) && (
+        {retiresOn && hasCome(retiresOn, today) && (
           <Notice
             tone="caution"
             text={t("dashboard.retired", { date: day(retiresOn) })}

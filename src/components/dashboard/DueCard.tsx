@@ -7,9 +7,9 @@ import { daysBetween } from "../../utils/days";
 import { ActionButton } from "../ActionButton";
 import { Wrap } from "../Flow";
 import { Meter } from "../Meter";
-import { Notice } from "../Notice";
 import { Panel } from "../Panel";
 import { DueSummary } from "./DueSummary";
+import { LastDatePrompt } from "./LastDatePrompt";
 
 interface Props {
   career: Career;
@@ -37,18 +37,7 @@ export const DueCard = ({ career, result }: Props) => {
             }
           />
           {dueDate < today && !lastDateOf(career, track) && (
-            <Notice
-              tone="caution"
-              text={t("dashboard.fromAppointment")}
-              action={{
-                label: t(`dashboard.addLastDate.${track}`),
-                onPress: () =>
-                  navigation.navigate("profile-edit", {
-                    id: career.profile.id,
-                    focus: track,
-                  }),
-              }}
-            />
+            <LastDatePrompt profileId={career.profile.id} track={track} />
           )}
           <Wrap>
             <ActionButton

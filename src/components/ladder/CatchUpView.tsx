@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { positionOf } from "../../engine/position";
 import { catchUp, type GrantLimits } from "../../engine/projection";
-import { tracksMissingLastDate } from "../../engine/warnings";
+import { doubtfulTracks, tracksMissingLastDate } from "../../engine/warnings";
 import { useAction } from "../../hooks/useAction";
 import {
   usePlatform,
@@ -15,6 +15,7 @@ import { recordCatchUp } from "../../services/grants";
 import type { Career } from "../../types/career";
 import { ActionButton } from "../ActionButton";
 import { Blank } from "../Blank";
+import { LastDatePrompt } from "../dashboard/LastDatePrompt";
 import { Notice } from "../Notice";
 import { Row } from "../Row";
 import { RowList } from "../RowList";
@@ -74,7 +75,20 @@ export const CatchUpView = ({ career }: { career: Career }) => {
       footer={footer}
     >
       <RowList
-        header={grants.length > 0 && <Notice text={t("catchUp.hint")} />}
+        header={
+          grants.length > 0 && (
+            <>
+              {doubtfulTracks(career, today).map((track) => (
+                <LastDatePrompt
+                  key={track}
+                  profileId={career.profile.id}
+                  track={track}
+                />
+              ))}
+              <Notice text={t("catchUp.hint")} />
+            </>
+          )
+        }
         sections={[{ items: grants }]}
         keyOf={({ kind, ordinal }) => `${kind} ${ordinal}`}
         renderRow={(grant) => (

@@ -1,10 +1,11 @@
 import { buildLadder } from "../../engine/ladder";
 import { salaryAt } from "../../engine/position";
 import { YEARS_WITHOUT_BIRTH_DATE } from "../../engine/projection";
-import { tracksMissingLastDate } from "../../engine/warnings";
+import { doubtfulTracks, tracksMissingLastDate } from "../../engine/warnings";
 import { useRoutes, useToday } from "../../hooks/useApp";
 import { useWording } from "../../hooks/useWording";
 import type { Career } from "../../types/career";
+import { LastDatePrompt } from "../dashboard/LastDatePrompt";
 import { FigureTile } from "../FigureTile";
 import { Wrap } from "../Flow";
 import { Notice } from "../Notice";
@@ -34,6 +35,9 @@ export const LadderView = ({ career }: { career: Career }) => {
   const projected = rungs.filter((rung) => rung.projected);
   const header = (
     <>
+      {doubtfulTracks(career, today).map((track) => (
+        <LastDatePrompt key={track} profileId={profile.id} track={track} />
+      ))}
       <SalaryChart rungs={rungs} horizon={horizon} />
       {profile.birthDate ? (
         <Wrap gap="md">

@@ -6,6 +6,7 @@ import type { OrderedGrant } from "../../services/orders";
 import { orderReport } from "../../services/reports/orderReport";
 import { changeSettings } from "../../services/settings";
 import { useSession } from "../../store/session";
+import { showToast } from "../../store/toasts";
 import type { Order } from "../../types/promotion";
 import { MAX_OPENING_LENGTH } from "../../types/settings";
 import { ActionButton } from "../ActionButton";
@@ -30,11 +31,15 @@ export const OrderView = ({ order, grants }: Props) => {
   const opening = typed ?? lastOpening ?? t("orders.defaultOpening");
 
   // An office words all its orders alike, so the opening is kept for the next one.
-  const printMenu = usePrintMenu(async () => {
-    if (typed !== null)
-      await changeSettings(context, { orderOpening: typed.trim() || null });
-    return orderReport(wording, order, opening, grants);
-  });
+  const changeOpening = (text: string) => {
+    setTyped(text);
+    changeSettings(context, { orderOpening: text.trim() || null }).catch(() =>
+      showToast(t("refusals.saveFailed")),
+    );
+  };
+  const printMenu = usePrintMenu(() =>
+    orderReport(wording, order, opening, grants),
+  );
   const printButtons = (
     <Wrap>
       {printMenu.map(({ title, ...item }, index) => (
@@ -69,7 +74,7 @@ export const OrderView = ({ order, grants }: Props) => {
                 multiline
                 label={t("orders.opening")}
                 value={opening}
-                onChangeText={setTyped}
+                onChangeText={changeOpening}
                 maxLength={MAX_OPENING_LENGTH}
               />
             </Labelled>

@@ -1,10 +1,10 @@
-import { hasRetired } from "../../engine/retirement";
 import { useDirectory } from "../../hooks/profiles/useDirectory";
 import { useOpenProfile } from "../../hooks/profiles/useOpenProfile";
 import { useSelection } from "../../hooks/profiles/useSelection";
 import { useRoutes, useServices, useToday } from "../../hooks/useApp";
 import { useWording } from "../../hooks/useWording";
 import { searchProfileIds } from "../../services/directory";
+import { hasCome } from "../../utils/days";
 import { ActionButton } from "../ActionButton";
 import { Blank } from "../Blank";
 import { BulkActions } from "../bulk/BulkActions";
@@ -107,7 +107,7 @@ export const Directory = () => {
           <EmployeeRow
             profile={profile}
             due={dues[0]}
-            retired={hasRetired(retiresOn, today)}
+            retired={hasCome(retiresOn, today)}
             pick={{ profileId: profile.id }}
             selection={selection}
             onOpen={openProfile}

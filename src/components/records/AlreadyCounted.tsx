@@ -1,10 +1,13 @@
 import { lastDateOf } from "../../engine/baseline";
-import { covers, isUsed } from "../../engine/periods";
+import { covers } from "../../engine/periods";
+import { countedEarlierOn } from "../../engine/presets";
 import { useWording } from "../../hooks/useWording";
 import type { Career } from "../../types/career";
 import type { Day } from "../../types/fields";
 import { type ServicePeriod, USED_FIELD } from "../../types/period";
 import { type Track, TRACKS } from "../../types/scale";
+import { hasCome } from "../../utils/days";
+import { validDay } from "../../utils/parseDay";
 import { Labelled } from "../form/Input";
 import { Row, RowGroup } from "../Row";
 
@@ -23,7 +26,7 @@ export const AlreadyCounted = ({ career, period, onAnswer }: Props) => {
       ? {
           track,
           lastDate,
-          counted: isUsed(period[USED_FIELD[track]], lastDate),
+          counted: hasCome(period[USED_FIELD[track]], lastDate),
         }
       : [];
   });
@@ -40,7 +43,18 @@ export const AlreadyCounted = ({ career, period, onAnswer }: Props) => {
             title={t(`period.countedIn.${track}`)}
             detail={day(lastDate)}
             checked={counted}
-            onPress={() => onAnswer(track, counted ? null : lastDate)}
+            onPress={() =>
+              onAnswer(
+                track,
+                counted
+                  ? null
+                  : countedEarlierOn(
+                      career,
+                      validDay(period.endDate),
+                      lastDate,
+                    ),
+              )
+            }
           />
         ))}
       </RowGroup>

@@ -37,11 +37,13 @@ export const PeriodForm = ({ career, id }: { career: Career; id?: string }) => {
   );
   const { control, getValues, setValue } = form;
   const values = useWatch({ control }) as ServicePeriod;
-  const [answered, setAnswered] = useState(Boolean(stored));
+  const [answered, setAnswered] = useState(false);
 
   const presetCounted = () => {
-    if (answered) return;
     const { effect, endDate } = getValues();
+    // A saved answer stands, unless it is a leave that has been given other dates.
+    const redated = effect === "subtract" && endDate !== stored?.endDate;
+    if (answered || (stored && !redated)) return;
     for (const track of TRACKS)
       setValue(
         USED_FIELD[track],

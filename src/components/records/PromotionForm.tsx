@@ -2,7 +2,8 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { runCycle } from "../../engine/cycle";
 import { promotionEntry } from "../../engine/entryRules";
-import { idsKeptBy } from "../../engine/grantUndo";
+import { idsKeptBy, removeGrant } from "../../engine/grantUndo";
+import { MOVE_FIELDS, presumedMove } from "../../engine/presets";
 import { proposeGrant } from "../../engine/proposal";
 import { useEntityForm } from "../../hooks/forms/useEntityForm";
 import { usePlatform, useToday } from "../../hooks/useApp";
@@ -52,17 +53,16 @@ export const PromotionForm = ({ career, id, grant }: Props) => {
   );
   const [typedPosition, setTypedPosition] = useState(Boolean(stored));
 
-  // The to-grade and step follow the kind and the date until the user types their own.
+  // The grades and steps follow the kind, and the date too until the user types their own.
   const propose = () => {
-    if (typedPosition) return;
-    const { toGrade, toStep } = proposeGrant(
-      career,
-      getValues("kind"),
-      validDay(getValues("date")) ?? today,
-      "",
-    );
-    setValue("toGrade", toGrade);
-    setValue("toStep", toStep);
+    const kind = getValues("kind");
+    const date = validDay(getValues("date")) ?? today;
+    const move = proposed
+      ? proposeGrant(career, kind, date, "")
+      : presumedMove(removeGrant(career, id ?? ""), kind, date);
+    // A box is left empty where its value is not known, and the schema then asks for it.
+    for (const field of MOVE_FIELDS)
+      setValue(field, (move[field] ?? null) as number);
   };
   const changeKind = (kind: Track) => {
     if (proposed) setValue("date", dueDateOf(kind) ?? today);
@@ -93,7 +93,7 @@ export const PromotionForm = ({ career, id, grant }: Props) => {
         name="date"
         label={t("promotion.date")}
         hint={t("promotion.dateHint")}
-        onChanged={propose}
+        onChanged={typedPosition ? undefined : propose}
       />
       <NumberFields
         control={control}

@@ -31,7 +31,7 @@ export const outcomePills = (
     return outcome
       ? {
           track,
-          label: describeOutcome(wording, career, outcome),
+          label: describeOutcome(wording, career, cycles[track], outcome),
           tone: toneOf(outcome),
         }
       : [];

@@ -44,12 +44,20 @@ export const useDueFilter = (overview: Overview, initialWindow: DueWindow) => {
       today,
     );
 
+  // An end that is not a date must not read as no end at all.
+  const unreadable =
+    choices.window === "range" &&
+    [choices.from, choices.to].some((end) => end && !validDay(end));
+  const dues = unreadable
+    ? { serving: [], retired: [] }
+    : duesIn(choices.window);
+
   return {
     choices,
     setChoices,
     employers,
     range: rangeOf(choices.window),
-    dues: duesIn(choices.window),
+    dues,
     duesIn,
   };
 };

@@ -15,8 +15,13 @@ export const useSelection = () => {
     active: picks !== null,
     picked: [...(picks?.values() ?? [])],
     has: (pick: Picked) => picks?.has(pickKey(pick)) ?? false,
-    set: (all: Picked[]) =>
-      setPicks(new Map(all.map((pick) => [pickKey(pick), pick]))),
+    add: (more: Picked[]) =>
+      setPicks(
+        new Map([
+          ...(picks ?? []),
+          ...more.map((pick) => [pickKey(pick), pick] as const),
+        ]),
+      ),
     end: () => setPicks(null),
     toggle: (pick: Picked) =>
       setPicks((current) => {

@@ -5,7 +5,7 @@ export const clerk = bilingual(
     profiles: {
       empty: "No employee yet. Add one to start.",
       emptyHint:
-        "An appointment date and a grade are enough to see the next increment and promotion.",
+        "An appointment date, a certificate and a grade are enough to see the next increment and promotion.",
       total: "{{total}} in all",
       search: "Name, number or employer",
       noMatch: "Nobody matches",
@@ -122,7 +122,8 @@ export const clerk = bilingual(
   {
     profiles: {
       empty: "لا يوجد موظف بعد. أضف موظفاً للبدء.",
-      emptyHint: "يكفي تاريخ التعيين والدرجة لمعرفة موعد العلاوة والترفيع.",
+      emptyHint:
+        "يكفي تاريخ التعيين والشهادة والدرجة لمعرفة موعد العلاوة والترفيع.",
       total: "العدد {{total}}",
       search: "الاسم أو الرقم أو الدائرة",
       noMatch: "لا توجد نتائج",
@@ -138,7 +139,7 @@ export const clerk = bilingual(
       title: "المستحقون",
       when: "المدة",
       windows: {
-        overdue: "فات موعدهم",
+        overdue: "فات موعدها",
         thisMonth: "هذا الشهر",
         threeMonths: "خلال 3 أشهر",
         range: "بين تاريخين",
@@ -149,7 +150,7 @@ export const clerk = bilingual(
       until: "لغاية {{date}}",
       total: "في هذه القائمة: {{total}}",
       retired: "بعد سن التقاعد",
-      noLastDate: "آخر تاريخ غير مُدخَل",
+      noLastDate: "ينقصه تاريخ آخر منح",
       output: "طباعة أو تصدير",
       empty: "لا يوجد مستحقون",
       emptyHint: "جرّب مدة أخرى أو وسّع التصفية.",
@@ -193,7 +194,8 @@ export const clerk = bilingual(
         retired: "التاريخ بعد سن التقاعد",
         replaced: "حلّ الترفيع محلها",
         beforeBaseline: "التاريخ قبل آخر منح أو قبل التعيين",
-        missingLastDate: "آخر تاريخ فارغ، فلا يُعرف موعد الاستحقاق",
+        missingLastDate:
+          "ينقصه تاريخ آخر علاوة أو ترفيع، فلا يُعرف موعد الاستحقاق",
       },
       opening: "ديباجة الأمر",
       openingHint: "تُحفظ للأمر التالي.",

@@ -27,6 +27,7 @@ export const errors = bilingual<{
       duplicateYear: "A rating for this year already exists",
       notForward:
         "The new grade and step must come after the old ones. Grade numbers go down as rank rises",
+      incrementChangesGrade: "An increment stays in the same grade",
       beforeBaseline:
         "This is before the last grant. Add older history from Records",
       notANumber: "This cannot be read as a number",
@@ -53,7 +54,7 @@ export const errors = bilingual<{
       gone: "This has been deleted.",
       undoStale: "This cannot be undone, because the data has changed since.",
       tooManyProfiles: "Sullam holds up to {{limit, grouped}} employees.",
-      nothingToGrant:
+      everyoneLeftOut:
         "Everyone selected is left out, so there is nothing to record.",
       ruleSetInUse:
         "This rule set is in use and cannot be deleted. Move its profiles to another one first.",
@@ -119,6 +120,7 @@ export const errors = bilingual<{
       duplicateYear: "يوجد تقييم لهذه السنة",
       notForward:
         "يجب أن تأتي الدرجة والمرحلة الجديدتان بعد السابقتين، ورقم الدرجة ينقص مع الترفيع",
+      incrementChangesGrade: "العلاوة لا تغيّر الدرجة",
       beforeBaseline: "هذا التاريخ قبل آخر منح. تُضاف القيود الأقدم من السجل",
       notANumber: "تعذّرت قراءة هذه القيمة رقماً",
       garbled: "شوّه برنامج الجداول هذه القيمة. أعد كتابتها نصاً",
@@ -141,7 +143,7 @@ export const errors = bilingual<{
       gone: "هذه البيانات محذوفة.",
       undoStale: "تعذّر التراجع لأن البيانات تغيّرت بعد ذلك.",
       tooManyProfiles: "أقصى ما يتسع له سُلَّم {{limit, grouped}} موظف.",
-      nothingToGrant: "جميع المحدَّدين مستبعَدون، فلا يوجد ما يُسجَّل.",
+      everyoneLeftOut: "جميع المحدَّدين مستبعَدون، فلا يوجد ما يُسجَّل.",
       ruleSetInUse:
         "هذه الضوابط مطبَّقة على موظفين ولا يمكن حذفها. انقلهم إلى ضوابط أخرى أولاً.",
       ruleSetBuiltIn: "الضوابط الثابتة لا تُعدَّل. انسخها لإنشاء ضوابط خاصة بك.",

@@ -13,6 +13,10 @@ export const records = bilingual(
         "Some offices promote diploma holders out of grade 8 after one year. That can be set under More.",
       currentGrade: "Current grade",
       currentStep: "Current step",
+      stepEstimated:
+        "The step is an estimate from the years served. Check it on the payslip.",
+      belowStart:
+        "The current grade ranks below the starting one. Unless there was a demotion, the two are swapped.",
       currentHint: "They are on the payslip or the latest order.",
       neverHad: {
         increment: "Leave empty if there has been no increment yet.",
@@ -87,6 +91,7 @@ export const records = bilingual(
       months: "Months",
       days: "Days",
       between: "{{from}} to {{to}}",
+      lasting: "{{span}}",
       effect: "Effect on service",
       effects: { add: "Add", subtract: "Subtract", none: "None" },
       appliesTo: "Counts toward",
@@ -147,6 +152,10 @@ export const records = bilingual(
         "بعض الدوائر ترفّع حملة الدبلوم من الدرجة 8 بعد سنة واحدة. يمكن ضبط ذلك من «المزيد».",
       currentGrade: "الدرجة الحالية",
       currentStep: "المرحلة الحالية",
+      stepEstimated:
+        "المرحلة مقدَّرة من سنوات الخدمة. يمكن التأكد منها في شريط الراتب.",
+      belowStart:
+        "الدرجة الحالية أدنى من درجة التعيين. ما لم يكن هناك تنزيل درجة فالقيمتان معكوستان.",
       currentHint: "مذكورتان في شريط الراتب أو آخر أمر إداري.",
       neverHad: {
         increment: "يُترك فارغاً إن لم تُمنح علاوة بعد.",
@@ -217,6 +226,7 @@ export const records = bilingual(
       months: "أشهر",
       days: "أيام",
       between: "من {{from}} إلى {{to}}",
+      lasting: "لمدة {{span}}",
       effect: "أثرها في الخدمة",
       effects: { add: "تُضاف", subtract: "تُطرح", none: "بلا أثر" },
       appliesTo: "تُحتسب لأغراض",
@@ -257,7 +267,7 @@ export const records = bilingual(
       orderDateHint: "للتوثيق فقط.",
       historyOnly: "يُحفظ هذا القيد للتوثيق ولا يغيّر بيانات الموظف.",
       becomes: "بعد الحفظ: {{position}}",
-      notYet: "لم يحلّ هذا التاريخ بعد. لا يُحفظ إلا إذا صدر الأمر.",
+      notYet: "لم يحلّ هذا التاريخ بعد. لا تحفظه إلا بعد صدور الأمر.",
       losesLetters:
         "التاريخ المتأخر عن موعد الاستحقاق يستنفد الآتي دون احتسابه: {{letters}}",
       uses: "ما يُستنفد بهذا المنح",

@@ -127,7 +127,7 @@ export const roster = bilingual(
       officeDateNote: "لاعتماد الموعد الوارد في ملاك الدائرة",
       problemsSkipped: "تُستبعد الصفوف التي فيها أخطاء.",
       import: "استيراد ({{total}})",
-      nothing: "لا جديد للاستيراد",
+      nothing: "لا يوجد ما يُستورد",
     },
   },
 );

@@ -217,7 +217,7 @@ export const vocabulary = bilingual(
     statuses: {
       due: "مستحق",
       upcoming: "قادم",
-      capped: "بلغ الحد الأقصى",
+      capped: "مقيَّد بالحد الأقصى",
       blocked: "متوقف",
     },
     lists: {

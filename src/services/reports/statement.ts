@@ -3,7 +3,7 @@ import { countedService } from "../../engine/countedService";
 import { recordedMoves } from "../../engine/history";
 import { positionOf, salaryAt } from "../../engine/position";
 import { retirementDate } from "../../engine/retirement";
-import { findWarnings } from "../../engine/warnings";
+import { doubtfulTracks, findWarnings } from "../../engine/warnings";
 import { describeItem } from "../../i18n/describeRecords";
 import {
   describeBlock,
@@ -124,6 +124,7 @@ export const statementReport = (
       <p class="centred aside">${t("reports.asOf", { date: day(today) })}</p>
       <div class="facts">${factsOf(wording, career, today)}</div>
       ${Object.values(calculate(career, today)).map((result) => trackOf(wording, career, result))}
+      ${doubtfulTracks(career, today).map((track) => markup`<p><b>${t(`next.${track}`)}: ${t("dues.noLastDate")}</b></p>`)}
       <h2>${t("reports.history")}</h2>
       ${historyOf(wording, career)}
       ${findWarnings(career, today).map((warning) => markup`<p class="aside">${describeWarning(wording, warning)}</p>`)}
