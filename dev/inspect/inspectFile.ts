@@ -31,7 +31,7 @@ const loadRoster = async (context: Context, file: ReadableFile, today: Day) => {
     today,
   );
   await importRoster(context, plan, {
-    declined: new Set(),
+    verdicts: {},
     label: english.t("roster.officeDateNote"),
   });
   return {

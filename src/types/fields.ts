@@ -27,6 +27,8 @@ export type FaultCode =
   | "repeatedNumber"
   | "repeatedPerson"
   | "ambiguousPerson"
+  | "otherPerson"
+  | "otherNumber"
   | "unknownPerson";
 
 /** A validation message: a code and its limits, which the screen translates. */

@@ -63,7 +63,7 @@ export interface RosterFile {
   name: string;
   /** The sheets that could be the roster, likeliest first. */
   tables: [SheetTable<RosterField>, ...SheetTable<RosterField>[]];
-  letters: SheetTable<LetterField> | null;
+  letters: SheetTable<LetterField>[];
 }
 
 /** What the clerk can change in the preview. */

@@ -35,7 +35,7 @@ const importInto = async (content, onProgress) => {
   await services.importRoster(
     context,
     plan,
-    { declined: new Set(), label: "" },
+    { verdicts: {}, label: "" },
     onProgress,
   );
   return context;

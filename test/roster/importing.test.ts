@@ -144,7 +144,7 @@ test("a later last date uses up the periods that counted", async () => {
 test("the office's dates are kept as labelled periods, once, unless declined", async () => {
   const content = `${HEADER},تاريخ العلاوة القادمة,تاريخ الترفيع القادم\n${ROW},2026-11-01,2029-04-11`;
   const context = await storeWith([zainab()]);
-  await importAll(context, content, new Set(["2 promotion"]));
+  await importAll(context, content, { "2 promotion": false });
   expect(await dueDates(context)).toEqual([
     "0042 increment 2026-11-01",
     "0042 promotion 2029-01-01",
@@ -250,7 +250,7 @@ describe.each(["ar", "en"])("in %s", (language) => {
     const { tables, letters } = await openRoster(
       fileOf(context.host.files.last()),
     );
-    for (const { columns } of [tables[0], letters])
+    for (const { columns } of [tables[0], letters[0]])
       expect(Object.values(columns)).toEqual(
         Object.keys(columns).map((_, index) => index),
       );

@@ -31,15 +31,15 @@ export const planOf = async (context, content, choices = {}) => {
 };
 
 /** Imports with the preview's defaults, and gives the plan with each row's status. */
-export const importAll = async (context, content, declined = new Set()) => {
+export const importAll = async (context, content, verdicts = {}) => {
   const plan = await planOf(context, content);
   const change = await importRoster(context, plan, {
-    declined,
+    verdicts,
     label: "Office date",
   });
   return {
     ...plan,
     change,
-    statuses: plan.rows.map((row) => statusOfRow(row, declined)),
+    statuses: plan.rows.map((row) => statusOfRow(row, verdicts)),
   };
 };

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { useRosterImport } from "../../hooks/roster/useRosterImport";
 import { useWording } from "../../hooks/useWording";
 import { describeRefusal } from "../../i18n/errors";
+import { isKept } from "../../services/roster/disagreements";
 import type { RosterFile } from "../../types/roster";
 import type { RuleSet } from "../../types/ruleSet";
-import { toggled } from "../../utils/collections";
 import { ActionButton } from "../ActionButton";
 import { Blank } from "../Blank";
 import { Chips } from "../Chips";
@@ -41,8 +41,8 @@ export const RosterPreview = ({ file, ruleSets, onDiscard }: Props) => {
   const {
     choices,
     choose,
-    declined,
-    setDeclined,
+    verdicts,
+    setVerdicts,
     plan,
     importing,
     progress,
@@ -52,7 +52,7 @@ export const RosterPreview = ({ file, ruleSets, onDiscard }: Props) => {
   const [chosenTab, setTab] = useState<PreviewTab | null>(null);
 
   const planned = plan.data;
-  const lines = planned && linesByTab(planned, declined);
+  const lines = planned && linesByTab(planned, verdicts);
   const countOf = (name: PreviewTab) => lines?.[name].length ?? 0;
   const tabs = PREVIEW_TABS.filter(
     (name) => ALWAYS_SHOWN.includes(name) || countOf(name) > 0,
@@ -61,6 +61,12 @@ export const RosterPreview = ({ file, ruleSets, onDiscard }: Props) => {
   const tab =
     tabs.find((name) => name === chosenTab) ?? tabs.find(countOf) ?? "new";
   const total = countOf("new") + countOf("changed");
+
+  const keepable =
+    planned?.rows
+      .flatMap(({ disagreements }) => disagreements)
+      .filter(({ periods }) => periods) ?? [];
+  const allKept = keepable.every((entry) => isKept(entry, verdicts));
 
   const footer = () => {
     if (importing)
@@ -119,10 +125,10 @@ export const RosterPreview = ({ file, ruleSets, onDiscard }: Props) => {
         <Notice
           text={t("roster.officeDatesHint")}
           action={{
-            label: t(declined.size > 0 ? "roster.keepAll" : "roster.keepNone"),
+            label: t(allKept ? "roster.keepNone" : "roster.keepAll"),
             onPress: () =>
-              setDeclined(
-                new Set(declined.size > 0 ? [] : lines?.officeDates.map(keyOf)),
+              setVerdicts(
+                Object.fromEntries(keepable.map(({ key }) => [key, !allKept])),
               ),
           }}
         />
@@ -151,8 +157,13 @@ export const RosterPreview = ({ file, ruleSets, onDiscard }: Props) => {
           "officeDate" in line && line.periods ? (
             <Row
               {...rowOfLine(wording, line)}
-              checked={!declined.has(line.key)}
-              onPress={() => setDeclined(toggled(declined, line.key))}
+              checked={isKept(line, verdicts)}
+              onPress={() =>
+                setVerdicts({
+                  ...verdicts,
+                  [line.key]: !isKept(line, verdicts),
+                })
+              }
             />
           ) : (
             <Row {...rowOfLine(wording, line)} />

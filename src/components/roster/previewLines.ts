@@ -2,7 +2,10 @@ import { positionOf } from "../../engine/position";
 import { describeFault } from "../../i18n/errors";
 import type { Wording } from "../../i18n/wording";
 import { statusOfRow } from "../../services/roster/commit";
-import type { Disagreement } from "../../services/roster/disagreements";
+import type {
+  Disagreement,
+  Verdicts,
+} from "../../services/roster/disagreements";
 import { changedFields } from "../../services/roster/merge";
 import type { RosterPlan } from "../../services/roster/plan";
 import type { PlannedRow } from "../../services/roster/planRow";
@@ -27,9 +30,9 @@ export type PreviewLine =
 
 export const linesByTab = (
   { rows, problems }: RosterPlan,
-  declined: ReadonlySet<string>,
+  verdicts: Verdicts,
 ): Record<PreviewTab, PreviewLine[]> => {
-  const byStatus = groupBy(rows, (row) => statusOfRow(row, declined));
+  const byStatus = groupBy(rows, (row) => statusOfRow(row, verdicts));
   return {
     problems: problems.map((problem, index) => ({
       ...problem,

@@ -1,6 +1,7 @@
 import { useCallback, useState } from "react";
 import type { Context } from "../../services/context";
 import { importRoster } from "../../services/roster/commit";
+import type { Verdicts } from "../../services/roster/disagreements";
 import { planRoster, type RosterPlan } from "../../services/roster/plan";
 import { useSession } from "../../store/session";
 import type { RosterChoices, RosterFile } from "../../types/roster";
@@ -28,7 +29,7 @@ export const useRosterImport = (file: RosterFile, ruleSets: RuleSet[]) => {
   const [imported, setImported] = useState(false);
   const { run, busy } = useAction(setFailure);
   const [progress, onProgress] = useProgress();
-  const [declined, setDeclined] = useState<ReadonlySet<string>>(new Set());
+  const [verdicts, setVerdicts] = useState<Verdicts>({});
   const [choices, setChoices] = useState<RosterChoices>({
     table: file.tables[0],
     dateOrder: null,
@@ -53,7 +54,7 @@ export const useRosterImport = (file: RosterFile, ruleSets: RuleSet[]) => {
     const change = await importRoster(
       context,
       planned,
-      { declined, label: t("roster.officeDateNote") },
+      { verdicts, label: t("roster.officeDateNote") },
       onProgress,
     );
     setImported(true);
@@ -68,8 +69,8 @@ export const useRosterImport = (file: RosterFile, ruleSets: RuleSet[]) => {
     choices,
     choose: (change: Partial<RosterChoices>) =>
       setChoices({ ...choices, ...change }),
-    declined,
-    setDeclined,
+    verdicts,
+    setVerdicts,
     plan,
     importing,
     progress,

@@ -43,6 +43,9 @@ export const errors = bilingual<{
         "Another row has the same name and appointment date. Give each an employee number",
       ambiguousPerson:
         "This matches more than one employee. Give each their own employee number",
+      otherPerson: "This number belongs to another employee",
+      otherNumber:
+        "An employee with this name and appointment date has another number. Correct that profile's number, or add the namesake by hand",
       unknownPerson: "No good row of the roster matches this employee",
     },
     refusals: {
@@ -133,6 +136,9 @@ export const errors = bilingual<{
       repeatedPerson:
         "الاسم وتاريخ التعيين مكرَّران في صف آخر. أعطِ كلاً منهما رقماً وظيفياً",
       ambiguousPerson: "يطابق أكثر من موظف. أعطِ كلاً منهم رقماً وظيفياً خاصاً به",
+      otherPerson: "هذا الرقم يعود إلى موظف آخر",
+      otherNumber:
+        "يوجد موظف بهذا الاسم وتاريخ التعيين ورقمه مختلف. صحّح رقمه في بياناته، أو أضف الموظف الآخر يدوياً",
       unknownPerson: "لا يطابق هذا الموظف أي صف سليم في الملاك",
     },
     refusals: {

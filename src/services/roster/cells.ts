@@ -34,6 +34,9 @@ const EXCEL_EPOCH = dayFromParts(1899, 12, 30);
 /** Five digits, 1927 to 2099: a smaller number is more likely a year than a serial. */
 const SERIAL = /^(?:[1-6]\d|7[0-2])\d{3}(?:[.,]\d+)?$/;
 
+/** One date in this many may be a slip of the hand, and proves nothing about the rest. */
+const SLIP_RATE = 20;
+
 export const cellText = (cell: Cell) => {
   if (cell == null) return "";
   return cell instanceof Date ? utcDay(cell) : tidyText(String(cell));
@@ -64,8 +67,14 @@ export const readEmployeeNumber = (cell: Cell): Reading<string> => {
   );
   if (cell instanceof Date || /^\d(?:[.,]\d+)?e\+\d+$/i.test(text))
     return new BadCell("garbled");
-  return !/\d/.test(text) && isBlankWord(text) ? null : text;
+  return !/[1-9]/.test(text) && isBlankWord(text.replace(/^0+$/, ""))
+    ? null
+    : text;
 };
+
+/** Spreadsheets strip leading zeros, so a number without them may still be the same one. */
+export const numberKey = (number: string | null | undefined) =>
+  foldText(number ?? "").replace(/^0+(?=.)/, "");
 
 /** A grade or step: 7, 07, 7.0, ٧, الدرجة 7, السابعة. */
 export const readRank = (cell: Cell): Reading<number> => {
@@ -123,16 +132,17 @@ export const readDate = (cell: Cell, order: FileDateOrder): Reading<Day> => {
   );
 };
 
-/** How many of a column's dates can be read only day first, and only month first. */
+/** How many of a column's dates can be read only day first, only month first, and either way. */
 const evidenceIn = (column: Cell[]) => {
-  const evidence = { dayFirst: 0, monthFirst: 0 };
-  for (const cell of new Set(
-    column.filter((value) => typeof value === "string"),
-  )) {
+  const evidence = { dayFirst: 0, monthFirst: 0, either: 0 };
+  for (const cell of column) {
+    if (typeof cell !== "string" || !cell) continue;
     const asDayFirst = parseDay(cell, "dayFirst");
     const asMonthFirst = parseDay(cell, "monthFirst");
     if (asDayFirst && !asMonthFirst) evidence.dayFirst += 1;
     if (asMonthFirst && !asDayFirst) evidence.monthFirst += 1;
+    if (asDayFirst && asMonthFirst && asDayFirst !== asMonthFirst)
+      evidence.either += 1;
   }
   return evidence;
 };
@@ -144,8 +154,13 @@ export const proveDateOrder = (columns: Cell[][]): FileDateOrder => {
   const onlySlips = evidence.every(
     ({ dayFirst, monthFirst }) =>
       monthFirst === 0 ||
-      (dayFirst > monthFirst && monthFirst <= Math.ceil(dayFirst / 20)),
+      (dayFirst > monthFirst && monthFirst <= Math.ceil(dayFirst / SLIP_RATE)),
   );
   if (onlySlips) return "dayFirst";
-  return evidence.some(({ dayFirst }) => dayFirst > 0) ? "mixed" : "monthFirst";
+  const total = (reading: keyof (typeof evidence)[number]) =>
+    evidence.reduce((sum, column) => sum + column[reading], 0);
+  const proven =
+    total("dayFirst") === 0 &&
+    total("monthFirst") >= total("either") / SLIP_RATE;
+  return proven ? "monthFirst" : "mixed";
 };

@@ -3,6 +3,7 @@ import { sameData } from "../../utils/collections";
 import type { Progress } from "../../utils/pacing";
 import type { Context } from "../context";
 import { applyEdits, diffCareer } from "../database/edits";
+import { isKept, type Verdicts } from "./disagreements";
 import type { RosterPlan } from "./plan";
 import type { PlannedRow } from "./planRow";
 
@@ -10,27 +11,20 @@ export type RowStatus = "new" | "changed" | "unchanged";
 
 /** Which of the office's dates to keep, and how to label the periods that keep them. */
 export interface OfficeDates {
-  /** Keys of the disagreements where the app's date stands. */
-  declined: ReadonlySet<string>;
+  verdicts: Verdicts;
   label: string;
 }
 
-const keptPeriods = (
-  { disagreements }: PlannedRow,
-  declined: ReadonlySet<string>,
-) =>
-  disagreements.flatMap(({ key, periods }) =>
-    periods && !declined.has(key) ? periods : [],
-  );
+const keptPeriods = ({ disagreements }: PlannedRow, verdicts: Verdicts) =>
+  disagreements
+    .filter((entry) => isKept(entry, verdicts))
+    .flatMap(({ periods }) => periods ?? []);
 
-export const statusOfRow = (
-  row: PlannedRow,
-  declined: ReadonlySet<string>,
-): RowStatus => {
+export const statusOfRow = (row: PlannedRow, verdicts: Verdicts): RowStatus => {
   if (!row.change) return "unchanged";
   if (!row.change.before) return "new";
   return sameData(row.change.before, row.change.after) &&
-    keptPeriods(row, declined).length === 0
+    keptPeriods(row, verdicts).length === 0
     ? "unchanged"
     : "changed";
 };
@@ -38,10 +32,10 @@ export const statusOfRow = (
 const withOfficeDates = (
   career: Career,
   row: PlannedRow,
-  { declined, label }: OfficeDates,
+  { verdicts, label }: OfficeDates,
 ): Career => {
   if (row.disagreements.length === 0) return career;
-  const kept = keptPeriods(row, declined).map((period) => ({
+  const kept = keptPeriods(row, verdicts).map((period) => ({
     ...period,
     note: label,
   }));

@@ -23,24 +23,53 @@ export interface Disagreement {
   appDate: Day | null;
   /** What keeps the office's date, or null when no period can. */
   periods: ServicePeriod[] | null;
+  /** False where the roster looks older than what the app knows. */
+  advised: boolean;
 }
 
+/** Whether to keep the office's date, by a disagreement's key. Where the clerk has not said, the advice stands. */
+export type Verdicts = Record<string, boolean>;
+
+export const isKept = (
+  { key, periods, advised }: Disagreement,
+  verdicts: Verdicts,
+) => periods !== null && (verdicts[key] ?? advised);
+
+/** True when a letter, leave or rating entered in the app bears on the date. */
+const hasOwnRecords = (career: Career, track: Track) =>
+  runCycle(
+    {
+      ...career,
+      servicePeriods: career.servicePeriods.filter(
+        ({ type }) => type !== "carried_over",
+      ),
+    },
+    track,
+  ).steps.some(({ item }) => item);
+
 export const findDisagreements = (
+  stored: Career | null,
   career: Career,
   { row, values }: RosterRow,
   newId: () => string,
 ) => {
   const disagreements: Disagreement[] = [];
   for (const track of TRACKS) {
-    const { seniorityMonths } = values;
+    const { seniorityMonths, [NEXT_DATE_FIELD[track]]: stated } = values;
     // Seniority builds up over a whole grade, so it says nothing about this year's increment.
-    const bySeniority = track === "promotion" && seniorityMonths !== undefined;
     const officeDate =
-      values[NEXT_DATE_FIELD[track]] ??
-      (bySeniority && promotionDateWithSeniority(career, seniorityMonths));
+      stated ??
+      (track === "promotion" &&
+        seniorityMonths !== undefined &&
+        promotionDateWithSeniority(career, seniorityMonths));
     if (!officeDate) continue;
-    const appDate = runCycle(career, track).dueDate;
+    const { dueDate: appDate, baseline } = runCycle(career, track);
     if (appDate === officeDate) continue;
+
+    const addsSeniority = !stated && appDate !== null && officeDate < appDate;
+    const advised =
+      addsSeniority ||
+      (officeDate > baseline && !(stored && hasOwnRecords(stored, track)));
     const periods = periodsToReach(career, track, officeDate, newId);
     disagreements.push({
       key: `${row} ${track}`,
@@ -48,6 +77,7 @@ export const findDisagreements = (
       officeDate,
       appDate,
       periods,
+      advised,
     });
   }
   return disagreements;

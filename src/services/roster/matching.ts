@@ -1,13 +1,13 @@
 import type { FaultCode } from "../../types/fields";
 import type { Profile } from "../../types/profile";
-import { foldName, foldText } from "../../utils/arabic";
+import { foldName } from "../../utils/arabic";
 import { groupBy } from "../../utils/collections";
+import { numberKey } from "./cells";
 import { changedFields } from "./merge";
 import type { RosterRow } from "./rows";
 
 /** The stored profile that a row updates, null for a new employee, or why that cannot be told. */
-export type Match =
-  Profile | null | Extract<FaultCode, "repeatedPerson" | "ambiguousPerson">;
+type Match = Profile | null | FaultCode;
 
 const personKey = ({
   name,
@@ -15,9 +15,26 @@ const personKey = ({
 }: Pick<Profile, "name" | "appointmentDate">) =>
   `${appointmentDate} ${foldName(name)}`;
 
-/** Spreadsheets strip leading zeros, so a number without them may still be the same one. */
-export const numberKey = (number: string | null | undefined) =>
-  foldText(number ?? "").replace(/^0+(?=.)/, "");
+/** A match on one thing alone, with the rest at odds, may be another person, whom an update would overwrite. */
+const doubtAbout = (
+  profile: Profile,
+  values: RosterRow["values"],
+): FaultCode | null => {
+  const changed = changedFields(profile, values);
+  if (
+    changed.includes("appointmentDate") &&
+    foldName(profile.name) !== foldName(values.name)
+  )
+    return "otherPerson";
+  const renumbered =
+    profile.employeeNumber &&
+    changed.includes("employeeNumber") &&
+    numberKey(profile.employeeNumber) !== numberKey(values.employeeNumber);
+  return renumbered &&
+    changed.some((field) => field !== "employeeNumber" && field !== "name")
+    ? "otherNumber"
+    : null;
+};
 
 /** Pairs rows with stored profiles: by employee number, else by name and appointment date. */
 export const matchRows = (rows: RosterRow[], stored: Profile[]): Match[] => {
@@ -37,6 +54,8 @@ export const matchRows = (rows: RosterRow[], stored: Profile[]): Match[] => {
         ? namesakes.filter((twin) => changedFields(twin, values).length === 0)
         : namesakes;
     if (!profile) return free.length > 0 ? "ambiguousPerson" : null;
+    const doubt = doubtAbout(profile, values);
+    if (doubt) return doubt;
     claimed.add(profile);
     return profile;
   };

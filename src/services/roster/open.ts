@@ -47,14 +47,19 @@ const findTables = (name: string, sheets: Sheet[]): RosterFile => {
   if (best.rows.length > MAX_PROFILES) employeeRows(best);
   const letters = others
     .map((sheet) => findTable(sheet, LETTER_FIELDS))
-    .find(
+    .filter(
       ({ columns }) =>
         columns.letterKind !== null && columns.letterDate !== null,
     );
   return {
     name,
-    tables: [best, ...others.filter((table) => table.name !== letters?.name)],
-    letters: letters ?? null,
+    tables: [
+      best,
+      ...others.filter(
+        (table) => !letters.some((sheet) => sheet.name === table.name),
+      ),
+    ],
+    letters,
   };
 };
 

@@ -13,7 +13,7 @@ import { mapCareers } from "../careers";
 import type { Context } from "../context";
 import { listRuleSets } from "../ruleSets";
 import { type FileDateOrder, proveDateOrder } from "./cells";
-import { readLetterSheet } from "./letterSheet";
+import { readLetterSheets } from "./letterSheet";
 import { matchRows } from "./matching";
 import { unsettledFields } from "./open";
 import { planIfUnchanged, type PlannedRow, rowPlanner } from "./planRow";
@@ -54,12 +54,12 @@ const readRows = async (
   onProgress: Progress,
 ) => {
   const numbers = employeeRows(choices.table);
-  const letterDates = letters
-    ? rowNumbers(letters).map((row) => cellAt(letters, row, "letterDate"))
-    : [];
+  const letterDates = letters.map((sheet) =>
+    rowNumbers(sheet).map((row) => cellAt(sheet, row, "letterDate")),
+  );
   const dateOrder =
     choices.dateOrder ??
-    proveDateOrder([...dateColumns(choices.table, numbers), letterDates]);
+    proveDateOrder([...dateColumns(choices.table, numbers), ...letterDates]);
   const problems: RosterProblem[] = [];
   const rows: RosterRow[] = [];
   const read = rosterReader(choices.table, dateOrder, problems);
@@ -90,8 +90,13 @@ export const planRoster = async (
     (share) =>
       onProgress?.((index + share) / 3);
   const { rows, problems, dateOrder } = await readRows(file, choices, phase(0));
-  const sheet =
-    file.letters && readLetterSheet(file.letters, rows, dateOrder, today);
+  const sheet = readLetterSheets(
+    file.letters,
+    choices.table,
+    rows,
+    dateOrder,
+    today,
+  );
   const { byName } = await context.index.overview(phase(1));
   const summaries = new Map(
     byName.map((summary) => [summary.profile, summary]),
@@ -112,7 +117,7 @@ export const planRoster = async (
 
   const place = ([index, source]: [number, RosterRow]) => {
     const match = matches[index];
-    const letters = sheet?.letters.get(source);
+    const letters = sheet.letters.get(source);
     if (typeof match === "string")
       return report(source.row, "name", fault(match));
     const stored = match && summaries.get(match);
@@ -126,7 +131,7 @@ export const planRoster = async (
   await mapCareers(context, [...toLoad.keys()], (career) => {
     const source = toLoad.get(career.profile.id);
     if (source)
-      planned.push(planRow(source, career, sheet?.letters.get(source)));
+      planned.push(planRow(source, career, sheet.letters.get(source)));
   });
 
   const good = planned
@@ -140,10 +145,7 @@ export const planRoster = async (
     throw new Refusal("tooManyProfiles", { limit: MAX_PROFILES });
   return {
     rows: good,
-    problems: [
-      ...problems.sort((a, b) => a.row - b.row),
-      ...(sheet?.problems ?? []),
-    ],
+    problems: [...problems.sort((a, b) => a.row - b.row), ...sheet.problems],
     dateOrder,
   };
 };

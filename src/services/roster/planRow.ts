@@ -132,7 +132,7 @@ export const rowPlanner = ({
       // An outdated row's next dates belong to a grant that has been recorded since.
       disagreements: outdated
         ? []
-        : findDisagreements(after, source, host.newId),
+        : findDisagreements(before && revised, after, source, host.newId),
     };
   };
 };

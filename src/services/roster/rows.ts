@@ -15,6 +15,7 @@ import {
   BadCell,
   cellText,
   type FileDateOrder,
+  numberKey,
   readDate,
   readEmployeeNumber,
   type Reading,
@@ -23,8 +24,9 @@ import {
   readMonths,
   readRank,
 } from "./cells";
-import { cellAt, headingOf, problemAt, rowNumbers } from "./table";
-import { CAPTION } from "./vocabulary";
+import { cellAt, problemAt, rowNumbers } from "./table";
+import { headingOf } from "./headings";
+import { CAPTION, TOTALS } from "./vocabulary";
 
 const READERS = {
   name: readLabel,
@@ -89,49 +91,59 @@ export const readValues = <F extends SheetField>(
   return problems.length === problemsBefore ? (values as Values<F>) : null;
 };
 
-/** False for an empty row, a repeated header, a title or a totals row. */
-export const holdsEntry = <F extends SheetField>(
-  table: SheetTable<F | "name" | "employeeNumber">,
+type PeopleTable<F extends SheetField> = SheetTable<
+  F | "name" | "employeeNumber"
+>;
+
+/** For a row without its date: false if it is a repeated header, a title, a signature line or a totals row. */
+const isFaultyEntry = <F extends SheetField>(
+  table: PeopleTable<F>,
   row: number,
 ) => {
   const filled = (table.rows[row - 1] ?? [])
-    .map(cellText)
+    .map((cell) => foldText(cellText(cell)))
     .filter((text) => /[^\s=_*.–—-]/.test(text));
-  const header = table.rows[table.headerIndex]?.map(cellText) ?? [];
+  const name = foldText(cellText(cellAt(table, row, "name")));
+  const lead = name || (filled.find((text) => /\D/.test(text)) ?? "");
+  const figures = filled.filter((text) => /\d/.test(text)).length;
   if (
-    filled.every((text) => header.includes(text)) ||
-    filled.filter(headingOf).length >= 3
+    TOTALS.test(lead) ||
+    headingOf(name) ||
+    name ===
+      foldText(cellText(cellAt(table, table.headerIndex + 1, "name")) || "?")
   )
     return false;
-
-  const name = cellText(cellAt(table, row, "name"));
-  if (
-    CAPTION.test(
-      foldText(name || (filled.find((text) => /\D/.test(text)) ?? "")),
-    )
-  )
-    return false;
-  if (filled.length > 1) return true;
-  // A lone name or number is an employee whose details are missing; any other lone cell is a title.
+  if (figures >= 2) return true;
+  if (CAPTION.test(lead)) return false;
+  if (filled.length >= 3) return true;
+  // A name or a number is an employee whose details are missing, unless it reads as a title.
   return name
-    ? !/[\d:#]/.test(foldText(name))
+    ? filled.length > 1 || !/[\d:#]/.test(name)
     : /^\d+$/.test(cellText(cellAt(table, row, "employeeNumber")));
 };
 
-/** The numbers of the rows that describe an employee. Refuses a roster past the limit. */
-export const employeeRows = (table: SheetTable<RosterField>) => {
+const holdsDate = (cell: Cell) =>
+  typeof readDate(cell, "dayFirst") === "string" ||
+  typeof readDate(cell, "monthFirst") === "string";
+
+/** The numbers of the rows that are entries, good or bad. */
+export const entryRows = <F extends SheetField>(
+  table: PeopleTable<F>,
+  dateField: NoInfer<F>,
+  limit = Infinity,
+) => {
   const rows: number[] = [];
-  for (const row of rowNumbers(table)) {
-    const appointment = cellAt(table, row, "appointmentDate");
-    const dated =
-      appointment instanceof Date ||
-      (typeof appointment === "string" &&
-        /[\d٠-٩][/.-][\d٠-٩]+[/.-]/.test(appointment));
-    if ((dated || holdsEntry(table, row)) && rows.push(row) > MAX_PROFILES)
-      throw new Refusal("tooManyProfiles", { limit: MAX_PROFILES });
-  }
+  for (const row of rowNumbers(table))
+    if (
+      (holdsDate(cellAt(table, row, dateField)) || isFaultyEntry(table, row)) &&
+      rows.push(row) > limit
+    )
+      throw new Refusal("tooManyProfiles", { limit });
   return rows;
 };
+
+export const employeeRows = (table: SheetTable<RosterField>) =>
+  entryRows<RosterField>(table, "appointmentDate", MAX_PROFILES);
 
 export const dateColumns = (table: SheetTable<RosterField>, rows: number[]) =>
   ROSTER_FIELDS.filter(
@@ -151,13 +163,13 @@ export const rosterReader = (
       ? values.employeeNumber
       : readEmployeeNumber(cellAt(table, row, "employeeNumber"));
     if (typeof number === "string") {
-      if (numbers.has(number.toLowerCase())) {
+      if (numbers.has(numberKey(number))) {
         problems.push(
           problemAt(table, row, "employeeNumber", fault("repeatedNumber")),
         );
         return null;
       }
-      numbers.add(number.toLowerCase());
+      numbers.add(numberKey(number));
     }
     return values && { row, values: values as RosterRow["values"] };
   };

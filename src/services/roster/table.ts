@@ -7,17 +7,10 @@ import type {
   SheetTable,
 } from "../../types/roster";
 import { cellText } from "./cells";
-import { HEADINGS, looseKey } from "./vocabulary";
+import { headingOf, joinHeaderRows } from "./headings";
 
 /** How far down a sheet its header row is looked for. */
 export const HEADER_DEPTH = 60;
-
-/** What a heading means, read whole and then without any hint in brackets. */
-export const headingOf = (cell: Cell) =>
-  typeof cell === "string"
-    ? (HEADINGS.get(looseKey(cell)) ??
-      HEADINGS.get(looseKey(cell.replace(/[([].*[)\]]/s, ""))))
-    : undefined;
 
 const matchColumns = <F extends SheetField>(
   { rows }: Sheet,
@@ -66,10 +59,10 @@ export const findTable = <F extends SheetField>(
   sheet: Sheet,
   fields: readonly F[],
 ): SheetTable<F> => {
-  const tableAt = (headerIndex: number) => ({
-    ...sheet,
+  const tableAt = (headerIndex: number, own = sheet) => ({
+    ...own,
     headerIndex,
-    columns: matchColumns(sheet, headerIndex, fields),
+    columns: matchColumns(own, headerIndex, fields),
   });
   let best = tableAt(0);
   for (
@@ -79,6 +72,14 @@ export const findTable = <F extends SheetField>(
   ) {
     const table = tableAt(index);
     if (byLikelihood(table, best) < 0) best = table;
+  }
+  for (const index of [best.headerIndex + 1, best.headerIndex]) {
+    const header = joinHeaderRows(sheet.rows[index - 1], sheet.rows[index]);
+    if (header)
+      return tableAt(index, {
+        ...sheet,
+        rows: sheet.rows.map((row, at) => (at === index ? header : row)),
+      });
   }
   return best;
 };
@@ -92,11 +93,14 @@ export const cellAt = <F extends SheetField>(
   return typeof column === "number" ? rows[row - 1]?.[column] : null;
 };
 
-/** The numbers of the rows below the header, as the spreadsheet shows them. */
+/** The numbers of the filled rows below the header, as the spreadsheet shows them. */
 export const rowNumbers = <F extends SheetField>({
   rows,
   headerIndex,
-}: SheetTable<F>) => rows.map((_, index) => index + 1).slice(headerIndex + 1);
+}: SheetTable<F>) =>
+  rows.flatMap((row, index) =>
+    index > headerIndex && row.some(Boolean) ? index + 1 : [],
+  );
 
 export const columnLetter = (column: number): string =>
   (column >= 26 ? columnLetter(Math.floor(column / 26) - 1) : "") +

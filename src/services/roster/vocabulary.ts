@@ -94,6 +94,7 @@ export const BLANK_WORDS = new Set(
     "لا يوجد",
     "لا توجد",
     "بلا",
+    "بدون",
     "لم يرفع",
     "n/a",
     "none",
@@ -102,6 +103,21 @@ export const BLANK_WORDS = new Set(
   ].map(looseKey),
 );
 
-/** How a folded totals row, section title or footer begins. */
-export const CAPTION =
-  /^[\s#*(-]*(?:(?:ال)?(?:مجموع|اجمالي|عدد|قسم|شعبه|وحده|مديريه|دايره|وزاره|جدول|ملاحظه|ملاحظات|توقيع|مدير|منظم|مدقق|صفحه)|(?:grand |sub)?totals?|sum|count|average|notes?|source|page|department|section|generated|exported|printed|prepared|end of)(?![a-zء-ي])/;
+/** Folded text that begins with one of these words. */
+const beginning = (arabic: string, english: string) =>
+  new RegExp(`^[\\s#*(-]*(?:(?:ال)?(?:${arabic})|${english})(?![a-zء-ي])`);
+
+export const TOTALS = beginning(
+  "مجموع|اجمالي|عدد",
+  "(?:grand |sub)?totals?|sum|count|average",
+);
+
+/** A section title, a note or a signature line. */
+export const CAPTION = beginning(
+  "قسم|شعبه|وحده|مديريه|دايره|وزاره|ملاك|جدول|ملاحظه|ملاحظات|توقيع|مدير|مسوول|رييس|معاون|منظم|مدقق|صفحه",
+  "notes?|source|page|department|section|generated|exported|printed|prepared|approved|end of",
+);
+
+/** Folded text in a heading's brackets that only says how to fill the column in. */
+export const HINT =
+  /^(?:[dmy\d\s/.–-]+|(?:يوم|day)\W+(?:شهر|month)\W+(?:سنه|year)|(?:بال)?ا?شهر|months?|رقما|كتابه|اختياري|مطلوب|optional|required)$/;

@@ -6,6 +6,9 @@ import { MEGABYTE } from "../files";
 
 const MAX_UNZIPPED_MEGABYTES = 200;
 
+/** Cells past column ZZ. The reader pads every row to the widest, so one stray cell there can cost a gigabyte. */
+const FAR_CELLS = /<c r="[A-Z]{3}\d+"[^>]*?(?:\/>|>.*?<\/c>)/gs;
+
 /** The parts that the reader needs. Sizes are added up before anything is inflated. */
 export const unzipWorkbook = (bytes: Uint8Array) => {
   let size = 0;
@@ -87,7 +90,7 @@ export const readWorkbook = async (
     if (!/^xl\/worksheets\/[^/]+$/.test(name)) continue;
     const xml = strFromU8(bytes);
     const head = firstRows(xml, maxRows);
-    const changed = keepWhatShows(head, widths);
+    const changed = keepWhatShows(head.replace(FAR_CELLS, ""), widths);
     cut ||= head !== xml;
     if (changed !== xml) prepared[name] = strToU8(changed);
   }
