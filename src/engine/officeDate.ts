@@ -69,13 +69,15 @@ export const periodsToReach = (
   for (let attempt = 0; attempt < MAX_TRIES; attempt++) {
     const count = estimate + (attempt % 2 ? (attempt + 1) / 2 : -attempt / 2);
     const months = sign * count;
-    const days = daysBetween(
-      unboundedDate(cycleWith(career, track, { months, days: 0 })),
-      target,
-    );
+    const near = cycleWith(career, track, { months, days: 0 });
+    const days = daysBetween(unboundedDate(near), target);
     const fits =
       count >= 0 && days * sign >= 0 && Math.abs(days) <= MAX_DAYS + 1;
-    if (!fits || cycleWith(career, track, { months, days }).dueDate !== target)
+    if (
+      !fits ||
+      (days ? cycleWith(career, track, { months, days }) : near).dueDate !==
+        target
+    )
       continue;
     const periods = periodsFor(career, track, { months, days }, newId);
     return periods.every((period) => periodSchema.safeParse(period).success)

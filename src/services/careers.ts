@@ -6,6 +6,7 @@ import { toRefusal } from "../utils/refusals";
 import type { Context } from "./context";
 import {
   applyEdits,
+  checked,
   diffCareer,
   type Edit,
   revertEdits,
@@ -54,7 +55,7 @@ export const changeCareers = (
       diffCareer(career, change(career), now),
     );
     if (perCareer.length < ids.length) throw new Refusal("gone");
-    const edits = perCareer.flat();
+    const edits = checked(perCareer.flat());
     await applyEdits(sql, edits);
     return edits;
   });

@@ -4,7 +4,7 @@ import { Refusal } from "../types/refusal";
 import type { RuleSet } from "../types/ruleSet";
 import { changeCareers } from "./careers";
 import type { Context } from "./context";
-import { applyEdits, diffCareer } from "./database/edits";
+import { applyEdits, checked, diffCareer } from "./database/edits";
 import { countRows, deleteRows, selectRows } from "./database/rows";
 import { selectCareers } from "./database/selectCareers";
 
@@ -17,7 +17,10 @@ export const saveProfile = ({ db, host }: Context, profile: Profile) =>
     const career = stored
       ? reviseProfile(underRules(stored, rules), profile)
       : startCareer(profile, rules);
-    await applyEdits(sql, diffCareer(stored, career, host.now().toISOString()));
+    await applyEdits(
+      sql,
+      checked(diffCareer(stored, career, host.now().toISOString())),
+    );
     if (!stored)
       await sql.run(
         "UPDATE settings SET activeProfileId = coalesce(activeProfileId, ?)",

@@ -66,6 +66,14 @@ export const diffCareer = (
   return edits;
 };
 
+/** The check that a restore makes: nothing is stored that could not come back from a backup. */
+export const checked = (edits: Edit[]) =>
+  edits.map((edit) => ({
+    ...edit,
+    after: edit.after && SCHEMAS[edit.list].parse(edit.after),
+  }));
+
+/** The rows must have passed their schemas, in `checked` or in a roster's plan. */
 export const applyEdits = async (
   sql: Sql,
   edits: Edit[],
@@ -81,11 +89,8 @@ export const applyEdits = async (
       list,
       own.filter(({ after }) => !after).map(({ id }) => id),
     );
-    // The check that a restore makes: nothing is stored that could not come back from a backup.
-    const rows = own
-      .filter(({ after }) => after)
-      .map(({ after }) => SCHEMAS[list].parse(after));
-    await upsertRows(sql, list, rows, (count) => {
+    const rows = own.map(({ after }) => after).filter((row) => row !== null);
+    await upsertRows<List>(sql, list, rows, (count) => {
       onProgress?.((written += count) / edits.length);
       return pace();
     });

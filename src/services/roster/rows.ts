@@ -123,6 +123,7 @@ const isFaultyEntry = <F extends SheetField>(
 };
 
 const holdsDate = (cell: Cell) =>
+  cell instanceof Date ||
   typeof readDate(cell, "dayFirst") === "string" ||
   typeof readDate(cell, "monthFirst") === "string";
 
