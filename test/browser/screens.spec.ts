@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { driverFor } from "../../dev/node/driver";
 import { tourScreens } from "../../dev/node/tour";
 import { MESSAGES } from "../../src/i18n/translator";
 import { test } from "./fixtures";
@@ -39,6 +40,24 @@ const findLayoutFaults = () => {
   return faults;
 };
 
+const findFaults = async (page) => {
+  // Lets a sheet or a toast finish its entrance.
+  await page.waitForTimeout(400);
+  if (!(await page.evaluate("'axe' in window")))
+    await page.addScriptTag({ path: require.resolve("axe-core/axe.min.js") });
+  const { violations } = await page.evaluate("axe.run()");
+  return [
+    ...violations.map(
+      ({ id, nodes }) =>
+        `${id}: ${nodes[0].html.replace(/ class="[^"]*"/g, "").slice(0, 160)}`,
+    ),
+    ...(await page.evaluate(findLayoutFaults)),
+    ...((await page.locator("body").ariaSnapshot())
+      .match(UNTRANSLATED)
+      ?.slice(0, 1) ?? []),
+  ];
+};
+
 for (const language of ["ar", "en"])
   for (const colorScheme of ["light", "dark"])
     test.describe(`${language}, ${colorScheme}`, () => {
@@ -53,26 +72,24 @@ for (const language of ["ar", "en"])
         page,
       }) => {
         test.slow();
-        await page.addScriptTag({
-          path: require.resolve("axe-core/axe.min.js"),
-        });
         const faults = [];
         await tourScreens(app, language, async (screen) => {
-          // Lets a sheet or a toast finish its entrance.
-          await page.waitForTimeout(400);
-          const { violations } = await page.evaluate("axe.run()");
-          const found = [
-            ...violations.map(
-              ({ id, nodes }) =>
-                `${id}: ${nodes[0].html.replace(/ class="[^"]*"/g, "").slice(0, 160)}`,
-            ),
-            ...(await page.evaluate(findLayoutFaults)),
-            ...((await page.locator("body").ariaSnapshot())
-              .match(UNTRANSLATED)
-              ?.slice(0, 1) ?? []),
-          ];
-          faults.push(...found.map((fault) => `${screen}: ${fault}`));
+          faults.push(
+            ...(await findFaults(page)).map((fault) => `${screen}: ${fault}`),
+          );
         });
         expect(faults).toEqual([]);
+      });
+
+      test("so is the recovery screen, which a second tab gets as it cannot open the database", async ({
+        app,
+        context,
+        preview,
+      }) => {
+        await app.button("profile.add").waitFor();
+        const second = await context.newPage();
+        await second.goto(preview);
+        await driverFor(second, language).press("recovery.startAgain");
+        expect(await findFaults(second)).toEqual([]);
       });
     });
