@@ -228,6 +228,33 @@ test("a past leave is preset as counted in the increment but not in the promotio
   await expectDue(app, "promotion", "2028-05-01");
 });
 
+test("retyping a saved leave's end date keeps it counted, and moving it past the last date does not", async ({
+  app,
+}) => {
+  const leave = {
+    type: "unpaid_leave",
+    effect: "subtract",
+    startDate: "2025-01-01",
+    endDate: "2025-02-28",
+    usedForIncrementOn: "2026-03-01",
+  };
+  await app.restore(
+    backupOf([
+      careerOf({
+        profile: { lastIncrementDate: "2026-03-01" },
+        periods: [leave],
+      }),
+    ]),
+  );
+  await openRecords(app, "servicePeriods");
+  await app.press("periodTypes.unpaid_leave");
+  const counted = app.control("checkbox", "Yes, in the last increment");
+  await app.fill({ "period.endDate": "2026-06-30" });
+  await expect(counted).not.toBeChecked();
+  await app.fill({ "period.endDate": "2025-02-28" });
+  await expect(counted).toBeChecked();
+});
+
 test("errors show beside their fields and clear as they are mended", async ({
   app,
 }) => {

@@ -40,14 +40,20 @@ export const PeriodForm = ({ career, id }: { career: Career; id?: string }) => {
   const [answered, setAnswered] = useState(false);
 
   const presetCounted = () => {
+    if (answered) return;
     const { effect, endDate } = getValues();
     // A saved answer stands, unless it is a leave that has been given other dates.
     const redated = effect === "subtract" && endDate !== stored?.endDate;
-    if (answered || (stored && !redated)) return;
     for (const track of TRACKS)
       setValue(
         USED_FIELD[track],
-        presumedUsedOn(career, { effect, endDate: validDay(endDate) }, track),
+        stored && !redated
+          ? stored[USED_FIELD[track]]
+          : presumedUsedOn(
+              career,
+              { effect, endDate: validDay(endDate) },
+              track,
+            ),
       );
   };
   const presetEffect = (type: ServicePeriod["type"]) => {
