@@ -23,7 +23,7 @@ type Job<T> = (
   signal: AbortSignal,
 ) => Promise<T>;
 
-/** Runs a stable `job` now and again after each commit. Null waits. */
+/** Runs a stable `job` now and again after each commit that touches the data. Null waits. */
 export const useLiveJob = <T>(job: Job<T> | null): Query<T> => {
   const context = useServices();
   const [result, setResult] = useState<{
@@ -52,7 +52,10 @@ export const useLiveJob = <T>(job: Job<T> | null): Query<T> => {
       );
     };
     refresh();
-    const unsubscribe = context.db.onChange(refresh);
+    // No job reads the settings: screens get those from the session.
+    const unsubscribe = context.db.onChange((touched) => {
+      if (touched.length > 0) refresh();
+    });
     return () => {
       controller?.abort();
       unsubscribe();

@@ -37,7 +37,7 @@ export const saveRuleSet = ({ db }: Context, rules: RuleSet) =>
   });
 
 export const deleteRuleSet = ({ db }: Context, id: string) =>
-  db.write([], async (sql) => {
+  db.write("all", async (sql) => {
     await refuseBuiltIn(sql, id);
     if ((await selectUsage(sql))[id]) throw new Refusal("ruleSetInUse");
     await deleteRows(sql, "ruleSets", [id]);

@@ -6,7 +6,7 @@ import { MIGRATIONS } from "./migrations";
 import { inspectTables, type Sql } from "./tables";
 import { inTransaction } from "./transaction";
 
-/** The profiles whose dates a commit may have changed. */
+/** The profiles whose dates a commit may have changed. Empty when it changed only the settings. */
 type Touched = readonly string[] | "all";
 
 /** One connection behind a queue: a job sees no other job's half-done work. */
