@@ -10,7 +10,7 @@ import { useWording } from "./useWording";
 const ICONS = { printer: "print-outline", pdf: "document-outline" } as const;
 
 /** "Print" and "Save as PDF" for a report that is built when one of them is pressed. */
-export const usePrintMenu = (build: () => Report | Promise<Report>) => {
+export const usePrintMenu = (build: () => Report) => {
   const { host } = useServices();
   const wording = useWording();
   const { run } = useAction();
@@ -18,9 +18,6 @@ export const usePrintMenu = (build: () => Report | Promise<Report>) => {
     title: wording.t(`reports.to.${target}`),
     icon: ICONS[target],
     onPress: () =>
-      run(
-        async () => printReport(host, wording, await build(), target),
-        "printFailed",
-      ),
+      run(() => printReport(host, wording, build(), target), "printFailed"),
   }));
 };

@@ -60,6 +60,17 @@ export const changeCareers = (
     return edits;
   });
 
+/** For a bulk action that may leave people out: it refuses if it leaves out everyone. */
+export const changeSomeCareers: typeof changeCareers = async (
+  context,
+  ids,
+  change,
+) => {
+  const edits = await changeCareers(context, ids, change);
+  if (edits.length === 0) throw new Refusal("everyoneLeftOut");
+  return edits;
+};
+
 export const undoChange = ({ db }: Context, change: Change) =>
   db
     .write(

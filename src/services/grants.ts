@@ -3,11 +3,10 @@ import { catchUp, type GrantLimits } from "../engine/projection";
 import { trialIds } from "../engine/proposal";
 import type { Career } from "../types/career";
 import type { Day } from "../types/fields";
-import { Refusal } from "../types/refusal";
 import type { Track } from "../types/scale";
 import { groupBy } from "../utils/collections";
 import { localDay } from "../utils/days";
-import { changeCareers, mapCareers } from "./careers";
+import { changeCareers, changeSomeCareers, mapCareers } from "./careers";
 import type { Context } from "./context";
 
 /** One employee's increment or promotion, chosen for an order. */
@@ -52,7 +51,7 @@ export const previewOrder = async (
   return lines.flat();
 };
 
-export const recordOrder = async (
+export const recordOrder = (
   context: Context,
   nominations: Nomination[],
   terms: OrderTerms,
@@ -63,13 +62,7 @@ export const recordOrder = async (
     terms,
     context.host.newId,
   );
-  const change = await changeCareers(
-    context,
-    ids,
-    (career) => grant(career).career,
-  );
-  if (change.length === 0) throw new Refusal("everyoneLeftOut");
-  return change;
+  return changeSomeCareers(context, ids, (career) => grant(career).career);
 };
 
 export const recordCatchUp = (

@@ -1,15 +1,14 @@
 import type { Letter } from "../types/letter";
-import { Refusal } from "../types/refusal";
-import { changeCareers } from "./careers";
+import { changeSomeCareers } from "./careers";
 import type { Context } from "./context";
 
 /** Gives each employee a copy of one letter, except those appointed after its date. */
-export const addLetterToAll = async (
+export const addLetterToAll = (
   context: Context,
   ids: readonly string[],
   letter: Letter,
-) => {
-  const change = await changeCareers(context, ids, (career) =>
+) =>
+  changeSomeCareers(context, ids, (career) =>
     letter.date < career.profile.appointmentDate
       ? career
       : {
@@ -24,6 +23,3 @@ export const addLetterToAll = async (
           ],
         },
   );
-  if (change.length === 0) throw new Refusal("everyoneLeftOut");
-  return change;
-};

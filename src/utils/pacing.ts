@@ -13,6 +13,17 @@ export const startPacing = () => {
   };
 };
 
+/** As `startPacing`, for a job of `total` items: hand the result each chunk's size, and it reports progress too. */
+export const paceThrough = (total: number, onProgress?: Progress) => {
+  const pace = startPacing();
+  let done = 0;
+  return (count: number) => {
+    done += count;
+    onProgress?.(done / total);
+    return pace();
+  };
+};
+
 export const nextTurn = () =>
   new Promise<void>((resolve) => setTimeout(resolve, 0));
 

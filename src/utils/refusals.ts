@@ -1,3 +1,4 @@
+import { MAX_PROFILES } from "../types/profile";
 import { Refusal, type RefusalReason } from "../types/refusal";
 
 /** Names the cause of any error. expo-sqlite gives SQLite's message, but not its code. */
@@ -21,4 +22,9 @@ export const refusingAs = async <T>(
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal(reason, {}, error);
   }
+};
+
+export const refuseTooManyProfiles = (count: number) => {
+  if (count > MAX_PROFILES)
+    throw new Refusal("tooManyProfiles", { limit: MAX_PROFILES });
 };

@@ -15,6 +15,7 @@ import { NumberFields } from "../form/NumberFields";
 import { TextField } from "../form/TextField";
 import { isPenalty } from "../../engine/letters";
 import { RowGroup } from "../Row";
+import { NoteField } from "./NoteField";
 
 export const blankLetter = (
   id: string,
@@ -76,12 +77,7 @@ export const LetterFields = ({
           name="orderRef"
           label={t("columns.letterRef")}
         />
-        <TextField
-          control={control}
-          name="note"
-          label={t("common.note")}
-          multiline
-        />
+        <NoteField control={control} />
         <RowGroup>
           <CheckField
             control={control}

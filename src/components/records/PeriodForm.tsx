@@ -24,6 +24,7 @@ import { TextField } from "../form/TextField";
 import { Words } from "../Words";
 import { AlreadyCounted } from "./AlreadyCounted";
 import { ChangePreview } from "./ChangePreview";
+import { NoteField } from "./NoteField";
 import { RecordForm } from "./RecordForm";
 
 export const PeriodForm = ({ career, id }: { career: Career; id?: string }) => {
@@ -149,12 +150,7 @@ export const PeriodForm = ({ career, id }: { career: Career; id?: string }) => {
           name="legalRef"
           label={t("period.legalRef")}
         />
-        <TextField
-          control={control}
-          name="note"
-          label={t("common.note")}
-          multiline
-        />
+        <NoteField control={control} />
       </MoreFields>
     </RecordForm>
   );

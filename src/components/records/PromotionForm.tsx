@@ -19,6 +19,7 @@ import { NumberFields } from "../form/NumberFields";
 import { TextField } from "../form/TextField";
 import { ChangePreview } from "./ChangePreview";
 import { GrantEffects } from "./GrantEffects";
+import { NoteField } from "./NoteField";
 import { RecordForm } from "./RecordForm";
 
 interface Props {
@@ -133,12 +134,7 @@ export const PromotionForm = ({ career, id, grant }: Props) => {
           label={t("orders.date")}
           hint={t("promotion.orderDateHint")}
         />
-        <TextField
-          control={control}
-          name="note"
-          label={t("common.note")}
-          multiline
-        />
+        <NoteField control={control} />
       </MoreFields>
     </RecordForm>
   );

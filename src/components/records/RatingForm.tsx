@@ -12,9 +12,9 @@ import { Chips } from "../Chips";
 import { Labelled } from "../form/Input";
 import { MoreFields } from "../form/MoreFields";
 import { NumberFields } from "../form/NumberFields";
-import { TextField } from "../form/TextField";
 import { Row, RowGroup } from "../Row";
 import { ChangePreview } from "./ChangePreview";
+import { NoteField } from "./NoteField";
 import { RecordForm } from "./RecordForm";
 
 export const RatingForm = ({ career, id }: { career: Career; id?: string }) => {
@@ -80,12 +80,7 @@ export const RatingForm = ({ career, id }: { career: Career; id?: string }) => {
         draft={schema.safeParse(values).data}
       />
       <MoreFields control={control} names={["note"]}>
-        <TextField
-          control={control}
-          name="note"
-          label={t("common.note")}
-          multiline
-        />
+        <NoteField control={control} />
       </MoreFields>
     </RecordForm>
   );

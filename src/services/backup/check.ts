@@ -6,11 +6,11 @@ import {
   LISTS,
   SCHEMAS,
 } from "../../types/career";
-import { MAX_PROFILES } from "../../types/profile";
 import { Refusal, type RefusalReason } from "../../types/refusal";
 import { STANDARD_RULES } from "../../types/ruleSet";
 import { isObject } from "../../utils/collections";
 import { type Progress, startPacing } from "../../utils/pacing";
+import { refuseTooManyProfiles } from "../../utils/refusals";
 
 const ROWS_PER_SLICE = 1_000;
 
@@ -50,8 +50,7 @@ const listsOf = (file: Record<string, unknown>) =>
   LISTS.map((list) => {
     const rows = file[list] ?? (list === "letters" ? [] : null);
     if (!Array.isArray(rows)) throw new Refusal("missingList", { list });
-    if (list === "profiles" && rows.length > MAX_PROFILES)
-      throw new Refusal("tooManyProfiles", { limit: MAX_PROFILES });
+    if (list === "profiles") refuseTooManyProfiles(rows.length);
     // A file may leave out the built-in set, but the app is never without it.
     const lacksBuiltIn =
       list === "ruleSets" &&
@@ -60,7 +59,7 @@ const listsOf = (file: Record<string, unknown>) =>
       );
     return [
       list,
-      (lacksBuiltIn ? [...rows, STANDARD_RULES] : rows) as unknown[],
+      (lacksBuiltIn ? [...rows, { ...STANDARD_RULES }] : rows) as unknown[],
     ] as const;
   });
 

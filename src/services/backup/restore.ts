@@ -1,5 +1,5 @@
 import { LISTS } from "../../types/career";
-import { type Progress, startPacing } from "../../utils/pacing";
+import { paceThrough, type Progress } from "../../utils/pacing";
 import type { Context } from "../context";
 import { upsertRows } from "../database/rows";
 import { writeSettings } from "../settings";
@@ -13,14 +13,10 @@ export const restoreBackup = (
 ) =>
   db.write("all", async (sql) => {
     const total = LISTS.reduce((sum, list) => sum + backup[list].length, 0);
-    const pace = startPacing();
-    let written = 0;
+    const advance = paceThrough(total, onProgress);
     for (const list of [...LISTS].reverse())
       await sql.run(`DELETE FROM ${list}`);
     for (const list of LISTS)
-      await upsertRows(sql, list, backup[list], (count) => {
-        onProgress?.((written += count) / total);
-        return pace();
-      });
+      await upsertRows(sql, list, backup[list], advance);
     await writeSettings(sql, backup.settings);
   });

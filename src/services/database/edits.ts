@@ -5,10 +5,10 @@ import {
   RECORD_LISTS,
   SCHEMAS,
 } from "../../types/career";
-import { MAX_PROFILES } from "../../types/profile";
 import { Refusal } from "../../types/refusal";
 import { groupBy, sameData } from "../../utils/collections";
-import { type Progress, startPacing } from "../../utils/pacing";
+import { paceThrough, type Progress } from "../../utils/pacing";
+import { refuseTooManyProfiles } from "../../utils/refusals";
 import { countRows, deleteRows, selectRows, upsertRows } from "./rows";
 import type { Sql } from "./tables";
 
@@ -80,8 +80,7 @@ export const applyEdits = async (
   onProgress?: Progress,
 ) => {
   const byList = groupBy(edits, ({ list }) => list);
-  const pace = startPacing();
-  let written = 0;
+  const advance = paceThrough(edits.length, onProgress);
   for (const list of ["profiles", ...RECORD_LISTS] as const) {
     const own = byList.get(list) ?? [];
     await deleteRows(
@@ -90,14 +89,10 @@ export const applyEdits = async (
       own.filter(({ after }) => !after).map(({ id }) => id),
     );
     const rows = own.map(({ after }) => after).filter((row) => row !== null);
-    await upsertRows<List>(sql, list, rows, (count) => {
-      onProgress?.((written += count) / edits.length);
-      return pace();
-    });
+    await upsertRows<List>(sql, list, rows, advance);
   }
   const addsProfiles = byList.get("profiles")?.some(({ before }) => !before);
-  if (addsProfiles && (await countRows(sql, "profiles")) > MAX_PROFILES)
-    throw new Refusal("tooManyProfiles", { limit: MAX_PROFILES });
+  if (addsProfiles) refuseTooManyProfiles(await countRows(sql, "profiles"));
 };
 
 /** Puts edits back, unless one of their rows has changed again. */

@@ -1,5 +1,4 @@
 import { type Day, fault } from "../../types/fields";
-import { MAX_PROFILES } from "../../types/profile";
 import { Refusal } from "../../types/refusal";
 import type {
   RosterChoices,
@@ -8,7 +7,8 @@ import type {
   RosterProblem,
 } from "../../types/roster";
 import { chunked } from "../../utils/collections";
-import { type Progress, startPacing } from "../../utils/pacing";
+import { paceThrough, type Progress } from "../../utils/pacing";
+import { refuseTooManyProfiles } from "../../utils/refusals";
 import { mapCareers } from "../careers";
 import type { Context } from "../context";
 import { listRuleSets } from "../ruleSets";
@@ -39,12 +39,10 @@ const inSlices = async <T>(
   visit: (item: T) => void,
   onProgress: Progress,
 ) => {
-  const pace = startPacing();
-  const slices = chunked(items, ROWS_PER_SLICE);
-  for (const [index, slice] of slices.entries()) {
+  const advance = paceThrough(items.length, onProgress);
+  for (const slice of chunked(items, ROWS_PER_SLICE)) {
     slice.forEach(visit);
-    onProgress((index + 1) / slices.length);
-    await pace();
+    await advance(slice.length);
   }
 };
 
@@ -137,12 +135,9 @@ export const planRoster = async (
   const good = planned
     .filter((row) => row !== null)
     .sort((a, b) => a.row - b.row);
-  if (
-    byName.length +
-      good.filter(({ change }) => change?.before === null).length >
-    MAX_PROFILES
-  )
-    throw new Refusal("tooManyProfiles", { limit: MAX_PROFILES });
+  refuseTooManyProfiles(
+    byName.length + good.filter(({ change }) => change?.before === null).length,
+  );
   return {
     rows: good,
     problems: [...problems.sort((a, b) => a.row - b.row), ...sheet.problems],

@@ -1,6 +1,4 @@
 import { type Day, fault } from "../../types/fields";
-import { MAX_PROFILES } from "../../types/profile";
-import { Refusal } from "../../types/refusal";
 import {
   type Cell,
   REQUIRED_FIELDS,
@@ -11,6 +9,7 @@ import {
   type SheetTable,
 } from "../../types/roster";
 import { foldText } from "../../utils/arabic";
+import { refuseTooManyProfiles } from "../../utils/refusals";
 import {
   BadCell,
   cellText,
@@ -131,20 +130,20 @@ const holdsDate = (cell: Cell) =>
 export const entryRows = <F extends SheetField>(
   table: PeopleTable<F>,
   dateField: NoInfer<F>,
-  limit = Infinity,
+  /** Called with the count so far, so that it can refuse before the rest is read. */
+  checkCount?: (count: number) => void,
 ) => {
   const rows: number[] = [];
   for (const row of rowNumbers(table))
-    if (
-      (holdsDate(cellAt(table, row, dateField)) || isFaultyEntry(table, row)) &&
-      rows.push(row) > limit
-    )
-      throw new Refusal("tooManyProfiles", { limit });
+    if (holdsDate(cellAt(table, row, dateField)) || isFaultyEntry(table, row)) {
+      rows.push(row);
+      checkCount?.(rows.length);
+    }
   return rows;
 };
 
 export const employeeRows = (table: SheetTable<RosterField>) =>
-  entryRows<RosterField>(table, "appointmentDate", MAX_PROFILES);
+  entryRows<RosterField>(table, "appointmentDate", refuseTooManyProfiles);
 
 export const dateColumns = (table: SheetTable<RosterField>, rows: number[]) =>
   ROSTER_FIELDS.filter(
@@ -164,13 +163,14 @@ export const rosterReader = (
       ? values.employeeNumber
       : readEmployeeNumber(cellAt(table, row, "employeeNumber"));
     if (typeof number === "string") {
-      if (numbers.has(numberKey(number))) {
+      const key = numberKey(number);
+      if (numbers.has(key)) {
         problems.push(
           problemAt(table, row, "employeeNumber", fault("repeatedNumber")),
         );
         return null;
       }
-      numbers.add(numberKey(number));
+      numbers.add(key);
     }
     return values && { row, values: values as RosterRow["values"] };
   };
